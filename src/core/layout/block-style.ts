@@ -1,0 +1,102 @@
+import { match } from 'ts-pattern';
+
+import { clamp } from '../math';
+import type { FontWeight, ParagraphTextStyle } from '../ports/line-measurer';
+import type { ReaderPrefs } from '../preferences';
+import type { TextBlockFormat } from '../text/formatting';
+import type { Paragraph } from '../text/paragraph';
+
+/** Everything that line and page breaks depend on. `width` and `height` are those of the text area. */
+export interface LayoutMetrics extends Pick<
+  ReaderPrefs,
+  'weight' | 'size' | 'letterSpacing' | 'lineSpacing' | 'paragraphSpacing' | 'indentFirstLine'
+> {
+  width: number;
+  height: number;
+  fontFamily: string;
+  monospaceFamily: string;
+}
+
+export interface BlockStyle {
+  text: ParagraphTextStyle;
+  insetLeft: number;
+  /** Drawn before the first line. React Native has no text-indent. */
+  indentText: string;
+}
+
+const HEADING_SCALES = [1.4, 1.25, 1.15, 1.05];
+const MAX_HEADING_LINE_SPACING = 1.5;
+const MAX_INSET_FRACTION = 0.35;
+const HANGUL_PATTERN = /[가-힣]/;
+const EM_SPACE = '\u2003';
+
+export function getBlockStyle(paragraph: Paragraph, metrics: LayoutMetrics): BlockStyle {
+  const format = getTextFormat(paragraph);
+  const isHeading = format.kind === 'heading';
+  const fontSize = Math.round(metrics.size * getFontScale(format));
+  const lineSpacing = isHeading
+    ? Math.min(metrics.lineSpacing, MAX_HEADING_LINE_SPACING)
+    : metrics.lineSpacing;
+  const insetLeft = Math.round(
+    Math.min((format.indentLevel ?? 0) * metrics.size, metrics.width * MAX_INSET_FRACTION),
+  );
+  const isCentered = (isHeading && paragraph.startsPage) || format.kind === 'caption';
+  const isIndented =
+    metrics.indentFirstLine &&
+    format.kind === 'body' &&
+    !format.alignment &&
+    paragraph.breakBefore !== 'none';
+  return {
+    insetLeft,
+    indentText: isIndented ? EM_SPACE : '',
+    text: {
+      fontFamily: format.kind === 'preformatted' ? metrics.monospaceFamily : metrics.fontFamily,
+      fontSize,
+      fontWeight: isHeading ? getBoldWeight(metrics.weight) : toFontWeight(metrics.weight),
+      letterSpacing: metrics.letterSpacing,
+      lineHeight: Math.round(fontSize * lineSpacing),
+      textAlign: format.alignment ?? (isCentered ? 'center' : 'auto'),
+      width: metrics.width - insetLeft,
+      includeFontPadding: false,
+      wordBreak: HANGUL_PATTERN.test(paragraph.text) ? 'keep-all' : 'normal',
+    },
+  };
+}
+
+export function getBoldWeight(weight: number): FontWeight {
+  return toFontWeight(Math.max(weight + 200, 700));
+}
+
+/** Returns the space above `paragraph` when it begins a page. */
+export function getPageTopSpace(paragraph: Paragraph, metrics: LayoutMetrics): number {
+  const isSunk = paragraph.startsPage && paragraph.format.kind === 'heading';
+  return isSunk ? Math.round(metrics.height * 0.08) : 0;
+}
+
+export function getSpaceBetween(previous: Paragraph, next: Paragraph, metrics: LayoutMetrics): number {
+  const lineHeight = Math.round(metrics.size * metrics.lineSpacing);
+  if (next.startsPage) return lineHeight;
+  const isHeadingEdge = (previous.format.kind === 'heading') !== (next.format.kind === 'heading');
+  return match(next.breakBefore)
+    .with('none', 'line', () => 0)
+    .with('paragraph', () => metrics.paragraphSpacing + (isHeadingEdge ? metrics.size : 0))
+    .with('scene', () => metrics.paragraphSpacing + (isHeadingEdge ? metrics.size : lineHeight))
+    .exhaustive();
+}
+
+function getTextFormat({ format }: Paragraph): TextBlockFormat {
+  return format.kind === 'image' || format.kind === 'rule' ? { kind: 'body' } : format;
+}
+
+function getFontScale({ kind, headingLevel = 1 }: TextBlockFormat): number {
+  return match(kind)
+    .with('heading', () => HEADING_SCALES[headingLevel - 1] ?? 1)
+    .with('preformatted', () => 0.75)
+    .with('caption', 'table-row', () => 0.88)
+    .with('body', 'quote', 'list-item', 'verse', () => 1)
+    .exhaustive();
+}
+
+function toFontWeight(weight: number): FontWeight {
+  return String(clamp(Math.round(weight / 100) * 100, 300, 900)) as FontWeight;
+}

@@ -1,0 +1,72 @@
+import type { Checkpoint } from '../async/checkpoint';
+import type { TextEncoding } from '../book';
+import type { Size } from '../ports/images';
+import type { FormattedText, TextLink } from './formatting';
+
+/** A piece of a book's original text that loads independently. It may be empty. */
+export interface SourceSection extends FormattedText {
+  index: number;
+  /** The source offset of the first character. */
+  baseOffset: number;
+  /** Fractions of the book, from 0 to 1, at the section's start and end. */
+  startProgress: number;
+  endProgress: number;
+  /** What precedes the section: a page break, a line break, or the same line of text. */
+  boundary: 'page' | 'line' | 'inline';
+}
+
+export interface ChapterEntry {
+  title: string;
+  /** A source offset. */
+  startOffset: number;
+  progress: number;
+  /** Nesting level in the table of contents, from 0. */
+  depth: number;
+  /** The episode or chapter number in the title, if it has one. */
+  number: number | null;
+}
+
+export interface ChapterScanStep {
+  /** These replace the stored chapters from index `firstChapterIndex` onwards. */
+  chapters: ChapterEntry[];
+  firstChapterIndex: number;
+  /** The stored chapters are now complete for this many sections. */
+  scannedSectionCount: number;
+  /** Resumes the scan after this step. Null on the last step. */
+  resumeState: string | null;
+}
+
+/** The images and links of a book. */
+export interface TextResources {
+  /** Resolves with null if the image is missing or unreadable. */
+  readImageSize(resourcePath: string): Promise<Size | null>;
+  readImageChunks(resourcePath: string): AsyncIterable<Uint8Array>;
+  /** Resolves with the source offset of the link's target, or with null if it is not in the book. */
+  resolveLink(link: TextLink): Promise<number | null>;
+}
+
+/** The undecoded bytes of a book's sections, for tasks that can skip a section without decoding it. */
+export interface EncodedSections {
+  encoding: TextEncoding;
+  /** Yields consecutive sections from `firstIndex`, using large sequential reads. */
+  readSections(
+    firstIndex: number,
+  ): AsyncIterable<{ index: number; bytes: Uint8Array; decode(): SourceSection }>;
+}
+
+/** What a file format supplies to the text pipeline. */
+export interface TextSource {
+  readonly format: 'txt' | 'epub';
+  /** At least 1. */
+  readonly sectionCount: number;
+  readonly resources: TextResources | null;
+  readonly encodedSections: EncodedSections | null;
+  loadSection(index: number): Promise<SourceSection>;
+  /** Returns the index of the section that holds `sourceOffset`, or of the nearest one. */
+  findSectionAtOffset(sourceOffset: number): Promise<number>;
+  findSectionAtProgress(progress: number): Promise<number>;
+  /** Source offsets of the chapter starts that are evident from `section` alone. Used until it is scanned. */
+  guessChapterOffsets(section: SourceSection): number[];
+  /** Builds the table of contents. `resumeState` is from the last stored step, or null to start. */
+  scanChapters(resumeState: string | null, checkpoint: Checkpoint): AsyncIterable<ChapterScanStep>;
+}
