@@ -1,0 +1,41 @@
+import { defineStrings } from './define-strings';
+
+/** Strings of the bars that the text and comic readers share. */
+export const readerStrings = defineStrings({
+  en: {
+    previousPage: 'Previous page',
+    nextPage: 'Next page',
+    toggleBars: 'Show or hide controls',
+    menuHint: 'Tap the centre for the menu',
+    contents: 'Contents',
+    search: 'Search',
+    edit: 'Edit',
+    displaySettings: 'Display settings',
+    progress: 'Progress',
+    returnTo: (position: string) => `Return to ${position}`,
+    autoScroll: 'Auto-scroll',
+    stopAutoScroll: 'Stop auto-scroll',
+    autoScrollSpeed: 'Auto-scroll speed',
+    linesPerMinute: (count: number) => `${count} lines/min`,
+    edits: 'Edits',
+    exportTxt: 'Export TXT',
+  },
+  ko: {
+    previousPage: '이전 페이지',
+    nextPage: '다음 페이지',
+    toggleBars: '메뉴 보이기 또는 숨기기',
+    menuHint: '가운데를 누르면 메뉴가 나와요',
+    contents: '목차',
+    search: '검색',
+    edit: '편집',
+    displaySettings: '보기 설정',
+    progress: '진행률',
+    returnTo: (position) => `${position} 위치로 돌아가기`,
+    autoScroll: '자동 스크롤',
+    stopAutoScroll: '자동 스크롤 멈추기',
+    autoScrollSpeed: '자동 스크롤 속도',
+    linesPerMinute: (count) => `분당 ${count}줄`,
+    edits: '수정 내역',
+    exportTxt: 'TXT 내보내기',
+  },
+});

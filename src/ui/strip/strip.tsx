@@ -1,0 +1,108 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { StripController, type StripViewportEvent } from './strip-controller';
+import { getBottom, type PlacedItem, type StripSource } from './strip-window';
+import { useAutoScroll } from './use-auto-scroll';
+
+export interface StripHandle<Item> {
+  scrollBy(distance: number): void;
+  /** The mounted items, with `top` relative to the top of the viewport. */
+  getMountedItems(): PlacedItem<Item>[];
+}
+
+interface StripProps<Item> {
+  /** `source` and `viewportHeight` are read once. Change the element's key to apply new ones. */
+  source: StripSource<Item>;
+  viewportHeight: number;
+  renderItem: (item: Item) => ReactNode;
+  onViewportChange: (viewport: StripViewportEvent<Item>) => void;
+  onError: (error: unknown) => void;
+  /** In pixels per second. */
+  autoScrollSpeed?: number;
+  isScrollEnabled?: boolean;
+  testID?: string;
+  ref?: Ref<StripHandle<Item>>;
+}
+
+/** A vertical scroll view over an unbounded sequence. Items that load above never move the visible ones. */
+export function Strip<Item>(props: StripProps<Item>) {
+  const { source, viewportHeight, renderItem, autoScrollSpeed = 0, isScrollEnabled, testID, ref } = props;
+  const [controller] = useState(() => new StripController(source, viewportHeight));
+  const [isDragging, setIsDragging] = useState(false);
+  const { itemWindow } = controller;
+  const { items, scrollTarget } = useStore(itemWindow.store);
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const isMotionReduced = useReducedMotion();
+  const onViewportChange = useEffectEvent(props.onViewportChange);
+  const onError = useEffectEvent(props.onError);
+
+  useAutoScroll(scrollViewRef, isDragging ? 0 : autoScrollSpeed);
+
+  useEffect(() => {
+    const unsubscribeFromViewport = controller.viewportChanged.subscribe((event) => onViewportChange(event));
+    const unsubscribeFromErrors = controller.loadFailed.subscribe((error) => onError(error));
+    return () => {
+      unsubscribeFromViewport();
+      unsubscribeFromErrors();
+      controller.cancelRestTimer();
+    };
+  }, [controller]);
+
+  // The first run also starts the initial load.
+  useEffect(() => controller.setDragging(isDragging), [controller, isDragging]);
+
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ ...scrollTarget, animated: false });
+  }, [scrollViewRef, scrollTarget]);
+
+  // A native scroll view clamps a jump that arrives before its content has the new size.
+  function repeatPendingJump() {
+    if (controller.isJumpPending()) scrollViewRef.current?.scrollTo({ ...scrollTarget, animated: false });
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollBy(distance) {
+      scrollViewRef.current?.scrollTo({ y: itemWindow.getScrollY() + distance, animated: !isMotionReduced });
+    },
+    getMountedItems: () => items.map((placed) => ({ ...placed, top: placed.top - itemWindow.getScrollY() })),
+  }));
+
+  const canvasHeight = Math.max(scrollTarget.y + viewportHeight, ...items.map(getBottom));
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      testID={testID}
+      tabIndex={0}
+      contentOffset={scrollTarget}
+      scrollEnabled={isScrollEnabled}
+      scrollsToTop={false}
+      showsVerticalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={(event) => controller.handleScroll(event.nativeEvent.contentOffset.y)}
+      onScrollBeginDrag={() => setIsDragging(true)}
+      onScrollEndDrag={() => setIsDragging(false)}
+      onContentSizeChange={repeatPendingJump}
+    >
+      <View style={{ height: canvasHeight }}>
+        {items.map(({ item, top, height }) => (
+          <View key={source.getKey(item)} style={[styles.item, { top, height }]}>
+            {renderItem(item)}
+          </View>
+        ))}
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ item: { position: 'absolute', left: 0, right: 0 } });
