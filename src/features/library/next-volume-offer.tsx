@@ -1,0 +1,3 @@
+export function NextVolumeOffer(_props: { bookId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ContentsSheet(_props: { onClose: () => void }) {
+  return null;
+}

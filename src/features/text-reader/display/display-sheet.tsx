@@ -1,0 +1,3 @@
+export function DisplaySheet(_props: { onOpenEncodingPicker: () => void; onClose: () => void }) {
+  return null;
+}

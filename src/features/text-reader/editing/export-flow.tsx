@@ -1,0 +1,3 @@
+export function ExportFlow(_props: { bookId: string; onFinish: () => void }) {
+  return null;
+}

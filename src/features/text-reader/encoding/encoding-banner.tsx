@@ -1,0 +1,3 @@
+export function EncodingBanner(_props: { onOpenPicker: () => void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EncodingSheet(_props: { onClose: () => void }) {
+  return null;
+}

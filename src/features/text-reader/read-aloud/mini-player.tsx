@@ -1,0 +1,3 @@
+export function MiniPlayer(_props: { onOpenBook: (bookId: string) => void }) {
+  return null;
+}

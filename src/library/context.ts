@@ -1,0 +1,27 @@
+import { createEmitter } from '../core/async/emitter';
+import type { PlatformPorts } from '../core/ports/platform';
+import type { Database } from '../store/database';
+import type { PreferencesService } from './preferences-service';
+
+export function createLibraryEvents() {
+  return {
+    /** Books were added, removed or renamed. Saving a reading position does not emit it. */
+    booksChanged: createEmitter(),
+    /** A book is about to be deleted, or its file replaced. Whatever holds the file open must stop. */
+    bookClosing: createEmitter<{ bookId: string }>(),
+    chaptersChanged: createEmitter<{ bookId: string }>(),
+    bookmarksChanged: createEmitter<{ bookId: string }>(),
+    /** A task that no screen awaits has failed. The shell shows the error. */
+    backgroundTaskFailed: createEmitter<unknown>(),
+  };
+}
+
+export type LibraryEvents = ReturnType<typeof createLibraryEvents>;
+
+/** The first parameter of every use case. */
+export interface LibraryContext {
+  platform: PlatformPorts;
+  database: Database;
+  events: LibraryEvents;
+  preferences: PreferencesService;
+}

@@ -1,0 +1,14 @@
+import { createTxtSource } from '../../core/formats/txt/txt-source';
+import type { ByteSource } from '../../core/ports/files';
+import type { TextSource } from '../../core/text/text-source';
+import type { Book } from '../../store/schema/books';
+import type { LibraryContext } from '../context';
+
+/** Returns the sections of a text book. `file` is the book's file, and must stay open while they are read. */
+export async function openTextSource(
+  _context: LibraryContext,
+  book: Book,
+  file: ByteSource,
+): Promise<TextSource> {
+  return createTxtSource(file, book.encoding ?? 'utf-8');
+}

@@ -1,0 +1,68 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+  type Theme,
+} from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
+
+import { resolveUiLanguage } from '../core/preferences';
+import { selectReaderPrefs } from '../library/preferences-service';
+import { usePreferences, useServices } from '../library/services-context';
+import { createToastStore, ToastContext, useToast } from '../ui/overlays/toast-context';
+import { ToastHost } from '../ui/overlays/toast-host';
+import { LanguageContext } from '../ui/strings/language-context';
+import { PALETTES, type Palette } from '../ui/theme/palettes';
+import { ThemeContext } from '../ui/theme/theme-context';
+import { RootStack } from './root-stack';
+
+const DOCUMENT_TITLE_OPTIONS = { enabled: false };
+
+export function AppRoot() {
+  const { deviceSettings } = useServices().platform;
+  const [toastStore] = useState(createToastStore);
+  // The theme follows the book in front, so that its own theme also reaches toasts and the status bar.
+  const [frontBookId, setFrontBookId] = useState<string | null>(null);
+  const themeName = usePreferences((preferences) => selectReaderPrefs(preferences, frontBookId).theme);
+  const languageSetting = usePreferences((preferences) => preferences.app.uiLanguage);
+  const palette = PALETTES[themeName];
+  const navigationTheme = useMemo(() => createNavigationTheme(palette), [palette]);
+
+  return (
+    <LanguageContext value={resolveUiLanguage(languageSetting, deviceSettings.getLanguages())}>
+      <ThemeContext value={themeName}>
+        <ToastContext value={toastStore}>
+          <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+          <NavigationContainer
+            theme={navigationTheme}
+            documentTitle={DOCUMENT_TITLE_OPTIONS}
+            onStateChange={(state) => setFrontBookId(getFrontBookId(state))}
+          >
+            <RootStack />
+          </NavigationContainer>
+          <BackgroundErrorReporter />
+          <ToastHost />
+        </ToastContext>
+      </ThemeContext>
+    </LanguageContext>
+  );
+}
+
+function BackgroundErrorReporter() {
+  const { events } = useServices();
+  const { showError } = useToast();
+  useEffect(() => events.backgroundTaskFailed.subscribe(showError), [events, showError]);
+  return null;
+}
+
+function getFrontBookId(state: NavigationState | undefined): string | null {
+  const params = state?.routes[state.index]?.params;
+  return params && 'bookId' in params ? String(params.bookId) : null;
+}
+
+function createNavigationTheme(palette: Palette): Theme {
+  const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: palette.page, primary: palette.accent } };
+}
