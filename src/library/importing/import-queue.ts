@@ -1,19 +1,34 @@
 import { createCheckpoint } from '../../core/async/checkpoint';
+import { toAppError } from '../../core/errors';
 import { withFileSource } from '../../core/files/byte-sources';
 import { storeExternalFile } from '../../core/files/file-operations';
 import { createId } from '../../core/ids';
 import type { ExternalFile } from '../../core/ports/files';
-import { insertBook } from '../../store/queries/books';
+import { getBook, insertBook } from '../../store/queries/books';
 import type { ChapterScanner } from '../chapters/chapter-scanner';
 import type { LibraryContext } from '../context';
 import { analyzeTxtBook } from '../formats/txt-book';
 import { getBookDirectory } from '../storage-paths';
+import type { ImportOutcome, ImportReport } from './import-report';
 
 export class ImportQueue {
   constructor(
     private readonly context: LibraryContext,
     private readonly chapterScanner: ChapterScanner,
   ) {}
+
+  async importFiles(files: readonly ExternalFile[]): Promise<ImportReport> {
+    const outcomes: ImportOutcome[] = [];
+    for (const file of files) {
+      try {
+        const book = await getBook(this.context.database.orm, await this.importFile(file));
+        outcomes.push({ status: 'added', fileName: file.name, book });
+      } catch (error) {
+        outcomes.push({ status: 'refused', fileName: file.name, error: toAppError(error) });
+      }
+    }
+    return { outcomes };
+  }
 
   async importFile(file: ExternalFile): Promise<string> {
     const { platform, database, events } = this.context;

@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+
+import { asc, eq } from 'drizzle-orm';
+
+import { OBJECT_PLACEHOLDER } from '../../src/core/text/formatting';
+import { iterateParagraphsForward } from '../../src/core/text/paragraph-iteration';
+import { BOOK_START } from '../../src/core/text/positions';
+import type { TextDocument } from '../../src/core/text/text-document';
+import { withTextDocument } from '../../src/library/reading/book-document';
+import type { Services } from '../../src/library/services';
+import { getBook } from '../../src/store/queries/books';
+import type { Book } from '../../src/store/schema/books';
+import { chapters } from '../../src/store/schema/chapters';
+import { comicPages } from '../../src/store/schema/comic-pages';
+
+export async function describeBook(services: Services, bookId: string, includesText: boolean) {
+  const book = await getBook(services.database.orm, bookId);
+  const { title, format, language, encoding } = book;
+  const details =
+    format === 'comic'
+      ? await describeComic(services, book)
+      : await describeTextBook(services, book, includesText);
+  return { title, format, language, encoding, ...details };
+}
+
+async function describeComic({ database }: Services, book: Book) {
+  const pages = await database.orm
+    .select()
+    .from(comicPages)
+    .where(eq(comicPages.bookId, book.id))
+    .orderBy(asc(comicPages.index));
+  return { pages: pages.map((page) => page.imagePath) };
+}
+
+async function describeTextBook(services: Services, book: Book, includesText: boolean) {
+  services.chapterScanner.startScan(book.id);
+  await once(process, 'beforeExit');
+  const rows = await services.database.orm
+    .select()
+    .from(chapters)
+    .where(eq(chapters.bookId, book.id))
+    .orderBy(asc(chapters.index));
+  const content = includesText ? await withTextDocument(services, book, describeText) : {};
+  return { chapters: rows.map((chapter) => chapter.title), ...content };
+}
+
+async function describeText(document: TextDocument) {
+  const lines: string[] = [];
+  for await (const { text } of iterateParagraphsForward(document, BOOK_START)) {
+    if (text !== OBJECT_PLACEHOLDER) lines.push(text);
+  }
+  return { text: lines.join('\n') };
+}
