@@ -51,13 +51,18 @@ export function isAppError(error: unknown, kind: AppErrorKind): boolean {
 // Native file and SQLite errors reach JavaScript with a generic code, so only the message identifies them.
 const STORAGE_FULL_PATTERN = /ENOSPC|No space left|not enough space|out of space|disk is full|QuotaExceeded/i;
 
-/** Converts any thrown value to an AppError. Follows `cause`, because drizzle wraps driver errors. */
+/** Converts any thrown value to an AppError. */
 export function toAppError(error: unknown, fallbackKind: AppErrorKind = 'unexpected'): AppError {
-  for (let current = error; current != null; current = (current as Error).cause) {
-    if (current instanceof AppError) return current;
-    if (STORAGE_FULL_PATTERN.test(String(current))) {
-      return new AppError('storage-full', String(current), { cause: error });
-    }
-  }
-  return new AppError(fallbackKind, String(error), { cause: error });
+  const rootCause = findRootCause(error);
+  if (rootCause instanceof AppError) return rootCause;
+  const message = String(rootCause);
+  return new AppError(STORAGE_FULL_PATTERN.test(message) ? 'storage-full' : fallbackKind, message, {
+    cause: error,
+  });
+}
+
+/** drizzle wraps a driver error in one whose message holds the query's parameters, which are the user's text. */
+function findRootCause(error: unknown): unknown {
+  const cause = error instanceof AppError ? undefined : (error as Error | null | undefined)?.cause;
+  return cause ? findRootCause(cause) : error;
 }

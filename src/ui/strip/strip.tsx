@@ -47,7 +47,7 @@ export function Strip<Item>(props: StripProps<Item>) {
   const onViewportChange = useEffectEvent(props.onViewportChange);
   const onError = useEffectEvent(props.onError);
 
-  useAutoScroll(scrollViewRef, isDragging ? 0 : autoScrollSpeed);
+  useAutoScroll(scrollViewRef, scrollTarget, isDragging ? 0 : autoScrollSpeed);
 
   useEffect(() => {
     const unsubscribeFromViewport = controller.viewportChanged.subscribe((event) => onViewportChange(event));

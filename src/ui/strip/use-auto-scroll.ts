@@ -12,9 +12,10 @@ import {
 const MAX_DRIFT = 12;
 const MAX_FRAME_DURATION_MS = 50;
 
-/** Scrolls down at `pixelsPerSecond`, on the UI thread. A speed of 0 stops it. */
+/** Scrolls down at `pixelsPerSecond`, on the UI thread; 0 stops it. `scrollTarget` is the view's last jump. */
 export function useAutoScroll(
   scrollViewRef: AnimatedRef<Animated.ScrollView>,
+  scrollTarget: { y: number },
   pixelsPerSecond: number,
 ): void {
   const actualOffset = useScrollOffset(scrollViewRef);
@@ -31,6 +32,9 @@ export function useAutoScroll(
     requestedOffset.set(requestedOffset.get() + seconds * pixelsPerSecond);
     scrollTo(scrollViewRef, 0, requestedOffset.get(), false);
   }, false);
+
+  // The offset is otherwise unknown until the first scroll event.
+  useEffect(() => actualOffset.set(scrollTarget.y), [actualOffset, scrollTarget]);
 
   useEffect(() => frameCallback.setActive(pixelsPerSecond > 0), [frameCallback, pixelsPerSecond]);
 }
