@@ -1,0 +1,82 @@
+import type { TextEncoding } from '../../book';
+import { CARRIAGE_RETURN, LINE_FEED, SPACE, TAB } from '../../text/characters';
+import { findCharacterBoundary, type CodeUnits } from './character-boundary';
+import { isUtf16 } from './decoding';
+
+// Stored positions depend on these values and on the rule in `findSectionCut`.
+export const SECTION_BYTES = 64 * 1024;
+const PARAGRAPH_RANGE_END = 4 * 1024;
+const LINE_RANGE_END = 8 * 1024;
+const SPACE_RANGE_END = 9 * 1024;
+const MAX_CHARACTER_BYTES = 4;
+export const CUT_WINDOW_BYTES = SPACE_RANGE_END + MAX_CHARACTER_BYTES;
+
+export interface SectionCut {
+  /** Relative to the start of the window. */
+  byteOffset: number;
+  boundary: 'line' | 'inline';
+}
+
+/**
+ * Finds where a section starts in `window`, the CUT_WINDOW_BYTES after a multiple of SECTION_BYTES: before a
+ * blank line in the first 4 KB, else after a line end in the next 4 KB, else after a space or a line end in
+ * the next 1 KB, else at the next character boundary, else at the end of the file.
+ *
+ * The ranges follow one another instead of overlapping, so that no cut depends on the text after it. Appending
+ * to a file therefore moves no stored position.
+ */
+export function findSectionCut(window: Uint8Array, encoding: TextEncoding): SectionCut {
+  const units = toCodeUnits(window, encoding);
+  const unitBytes = units.BYTES_PER_ELEMENT;
+  const paragraphRangeEnd = PARAGRAPH_RANGE_END / unitBytes;
+  const spaceRangeEnd = SPACE_RANGE_END / unitBytes;
+  const createCut = (index: number, boundary: SectionCut['boundary']) => ({
+    byteOffset: Math.min(index * unitBytes, window.length),
+    boundary,
+  });
+
+  const findNextLineStart = createLineFinder(units);
+  let lineStart = findNextLineStart(0);
+  while (lineStart <= paragraphRangeEnd && !isBlankLine(units, lineStart)) {
+    lineStart = findNextLineStart(lineStart);
+  }
+
+  const wordStart = findCodeUnit(units, SPACE, LINE_RANGE_END / unitBytes) + 1;
+  if (lineStart <= Math.min(wordStart, spaceRangeEnd)) return createCut(lineStart, 'line');
+  if (wordStart <= spaceRangeEnd) return createCut(wordStart, 'inline');
+  if (units.length <= spaceRangeEnd) return { byteOffset: window.length, boundary: 'inline' };
+  return createCut(findCharacterBoundary(units, spaceRangeEnd, encoding), 'inline');
+}
+
+/**
+ * Returns a function that gives the index after the first LF, CR or CRLF from `fromIndex`, or Infinity if
+ * there is none. Call it with ascending indexes.
+ */
+export function createLineFinder(units: CodeUnits): (fromIndex: number) => number {
+  let lineFeedIndex = -1;
+  let carriageReturnIndex = -1;
+  return (fromIndex) => {
+    if (lineFeedIndex < fromIndex) lineFeedIndex = findCodeUnit(units, LINE_FEED, fromIndex);
+    if (carriageReturnIndex < fromIndex)
+      carriageReturnIndex = findCodeUnit(units, CARRIAGE_RETURN, fromIndex);
+    return (carriageReturnIndex + 1 < lineFeedIndex ? carriageReturnIndex : lineFeedIndex) + 1;
+  };
+}
+
+function findCodeUnit(units: CodeUnits, codeUnit: number, fromIndex: number): number {
+  const index = units.indexOf(codeUnit, fromIndex);
+  return index < 0 ? Infinity : index;
+}
+
+function isBlankLine(units: CodeUnits, lineStart: number): boolean {
+  let index = lineStart;
+  while (units[index] === SPACE || units[index] === TAB) index += 1;
+  return units[index] === LINE_FEED || units[index] === CARRIAGE_RETURN;
+}
+
+function toCodeUnits(bytes: Uint8Array, encoding: TextEncoding): CodeUnits {
+  if (!isUtf16(encoding)) return bytes;
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const isLittleEndian = encoding === 'utf-16le';
+  return new Uint16Array(bytes.length >> 1).map((_, index) => view.getUint16(index * 2, isLittleEndian));
+}

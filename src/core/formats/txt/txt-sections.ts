@@ -1,0 +1,89 @@
+import type { TextEncoding } from '../../book';
+import { clamp } from '../../math';
+import type { ByteSource } from '../../ports/files';
+import type { EncodedSections, SourceSection } from '../../text/text-source';
+import { decodeText } from './decoding';
+import { CUT_WINDOW_BYTES, findSectionCut, SECTION_BYTES } from './section-cut';
+
+const SECTIONS_PER_SEQUENTIAL_READ = 32;
+
+export interface EncodedSection {
+  index: number;
+  /** The file offset of `bytes`. */
+  baseOffset: number;
+  boundary: SourceSection['boundary'];
+  bytes: Uint8Array;
+  decode(): SourceSection;
+}
+
+/** Divides a TXT file into sections that each load with one ranged read. */
+export class TxtSections implements EncodedSections {
+  /** The last section is empty if the file ends before its cut. */
+  readonly sectionCount: number;
+
+  constructor(
+    readonly file: ByteSource,
+    readonly encoding: TextEncoding,
+  ) {
+    this.sectionCount = Math.max(Math.ceil(file.size / SECTION_BYTES), 1);
+  }
+
+  async readSection(index: number): Promise<EncodedSection> {
+    return this.cutSection(index, await this.readSectionRange(index, 1));
+  }
+
+  async *readSections(firstIndex: number): AsyncGenerator<EncodedSection, void> {
+    for (
+      let batchStart = firstIndex;
+      batchStart < this.sectionCount;
+      batchStart += SECTIONS_PER_SEQUENTIAL_READ
+    ) {
+      const batchSize = Math.min(SECTIONS_PER_SEQUENTIAL_READ, this.sectionCount - batchStart);
+      const bytes = await this.readSectionRange(batchStart, batchSize);
+      for (let index = 0; index < batchSize; index += 1) {
+        yield this.cutSection(batchStart + index, bytes.subarray(index * SECTION_BYTES));
+      }
+    }
+  }
+
+  /** Returns the index of the section that holds the byte at `fileOffset`, clamped to the file. */
+  async findSectionAtOffset(fileOffset: number): Promise<number> {
+    const offset = clamp(fileOffset, 0, Math.max(this.file.size - 1, 0));
+    const index = Math.floor(offset / SECTION_BYTES);
+    const windowOffset = offset - index * SECTION_BYTES;
+    if (index === 0 || windowOffset >= CUT_WINDOW_BYTES) return index;
+    const window = await this.file.readBytes(index * SECTION_BYTES, CUT_WINDOW_BYTES);
+    return windowOffset < findSectionCut(window, this.encoding).byteOffset ? index - 1 : index;
+  }
+
+  private readSectionRange(firstIndex: number, count: number): Promise<Uint8Array> {
+    return this.file.readBytes(firstIndex * SECTION_BYTES, count * SECTION_BYTES + CUT_WINDOW_BYTES);
+  }
+
+  /** `rangeBytes` starts at file offset `index * SECTION_BYTES`. */
+  private cutSection(index: number, rangeBytes: Uint8Array): EncodedSection {
+    const findCut = (windowStart: number) =>
+      findSectionCut(rangeBytes.subarray(windowStart, windowStart + CUT_WINDOW_BYTES), this.encoding);
+    const { byteOffset, boundary } =
+      index === 0 ? ({ byteOffset: 0, boundary: 'page' } as const) : findCut(0);
+    const bytes = rangeBytes.subarray(byteOffset, SECTION_BYTES + findCut(SECTION_BYTES).byteOffset);
+    const baseOffset = index * SECTION_BYTES + byteOffset;
+    const fileSize = Math.max(this.file.size, 1);
+    return {
+      index,
+      baseOffset,
+      boundary,
+      bytes,
+      decode: () => ({
+        index,
+        baseOffset,
+        boundary,
+        text: decodeText(bytes, this.encoding, index === 0),
+        blocks: [],
+        spans: [],
+        startProgress: baseOffset / fileSize,
+        endProgress: (baseOffset + bytes.length) / fileSize,
+      }),
+    };
+  }
+}
