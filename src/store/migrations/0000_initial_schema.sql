@@ -84,9 +84,11 @@ CREATE TABLE `font_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
 	`path` text NOT NULL,
+	`fingerprint` text NOT NULL,
 	`imported_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `font_files_fingerprint_unique` ON `font_files` (`fingerprint`);--> statement-breakpoint
 CREATE TABLE `page_edits` (
 	`id` text PRIMARY KEY NOT NULL,
 	`book_id` text NOT NULL,
