@@ -99,10 +99,14 @@ CREATE TABLE `page_edits` (
 	`original_text` text NOT NULL,
 	`new_text` text NOT NULL,
 	`saved_at` integer NOT NULL,
+	`batch_id` text,
+	`batch_query` text,
+	`batch_replacement` text,
+	`superseded_edits` text,
 	FOREIGN KEY (`book_id`) REFERENCES `books`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `page_edits_by_section` ON `page_edits` (`book_id`,`section_index`,`start_offset`);--> statement-breakpoint
+CREATE INDEX `page_edits_by_section` ON `page_edits` (`book_id`,`encoding`,`section_index`,`start_offset`);--> statement-breakpoint
 CREATE TABLE `app_prefs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ui_language` text NOT NULL,
