@@ -1,0 +1,16 @@
+import { defineStrings } from './define-strings';
+
+export const exportStrings = defineStrings({
+  en: {
+    destinations: { share: 'Share', save: 'Save to a folder' },
+    exporting: (title: string) => `Exporting “${title}”`,
+    exported: (fileName: string) => `Exported “${fileName}”`,
+    exportFailed: (title: string) => `“${title}” could not be exported`,
+  },
+  ko: {
+    destinations: { share: '공유', save: '폴더에 저장' },
+    exporting: (title) => `“${title}” 내보내는 중`,
+    exported: (fileName) => `“${fileName}” 파일을 내보냈어요`,
+    exportFailed: (title) => `“${title}” 내보내기에 실패했어요`,
+  },
+});
