@@ -20,6 +20,7 @@ CREATE TABLE `books` (
 	`file_path` text NOT NULL,
 	`file_size` integer NOT NULL,
 	`fingerprint` text NOT NULL,
+	`opening_key` text,
 	`encoding` text,
 	`join_lines` integer DEFAULT false NOT NULL,
 	`join_profile` text,
@@ -40,6 +41,9 @@ CREATE TABLE `books` (
 --> statement-breakpoint
 CREATE INDEX `books_by_title` ON `books` (`title_sort_key`);--> statement-breakpoint
 CREATE INDEX `books_by_fingerprint` ON `books` (`fingerprint`);--> statement-breakpoint
+CREATE INDEX `books_by_opening` ON `books` (`opening_key`);--> statement-breakpoint
+CREATE INDEX `books_by_last_opened` ON `books` (`last_opened_at`);--> statement-breakpoint
+CREATE INDEX `books_by_shelf` ON `books` (`shelf_id`,`title_sort_key`);--> statement-breakpoint
 CREATE TABLE `shelves` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -22,6 +22,8 @@ export const books = sqliteTable(
     fileSize: integer().notNull(),
     /** Identifies the file's content, for finding duplicates and for matching a backup. */
     fingerprint: text().notNull(),
+    /** For a TXT, the first letters of its text. A file that continues the book starts with the same ones. */
+    openingKey: text(),
     encoding: text({ enum: TEXT_ENCODINGS }),
     joinLines: integer({ mode: 'boolean' }).notNull().default(false),
     joinProfile: text({ mode: 'json' }).$type<JoinProfile>(),
@@ -42,6 +44,9 @@ export const books = sqliteTable(
   (table) => [
     index('books_by_title').on(table.titleSortKey),
     index('books_by_fingerprint').on(table.fingerprint),
+    index('books_by_opening').on(table.openingKey),
+    index('books_by_last_opened').on(table.lastOpenedAt),
+    index('books_by_shelf').on(table.shelfId, table.titleSortKey),
   ],
 );
 
