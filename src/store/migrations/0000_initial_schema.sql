@@ -78,8 +78,15 @@ CREATE TABLE `comic_pages` (
 	`book_id` text NOT NULL,
 	`index` integer NOT NULL,
 	`image_path` text NOT NULL,
+	`image_type` text,
 	`width` integer NOT NULL,
 	`height` integer NOT NULL,
+	`spread_index` integer NOT NULL,
+	`header_offset` integer NOT NULL,
+	`compressed_size` integer NOT NULL,
+	`uncompressed_size` integer NOT NULL,
+	`compression_method` integer NOT NULL,
+	`crc32` integer NOT NULL,
 	PRIMARY KEY(`book_id`, `index`),
 	FOREIGN KEY (`book_id`) REFERENCES `books`(`id`) ON UPDATE no action ON DELETE cascade
 );
