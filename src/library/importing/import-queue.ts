@@ -15,6 +15,7 @@ export class ImportQueue {
   constructor(
     private readonly context: LibraryContext,
     private readonly chapterScanner: ChapterScanner,
+    _textSessions?: unknown,
   ) {}
 
   async importFiles(files: readonly ExternalFile[]): Promise<ImportReport> {
