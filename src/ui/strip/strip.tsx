@@ -1,18 +1,11 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useLayoutEffect,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { StripController, type StripViewportEvent } from './strip-controller';
 import { getBottom, type PlacedItem, type StripSource } from './strip-window';
+import { useAnimatedScroller, usePanScroll } from './use-animated-scroller';
 import { useAutoScroll } from './use-auto-scroll';
 
 export interface StripHandle<Item> {
@@ -31,6 +24,8 @@ interface StripProps<Item> {
   /** In pixels per second. */
   autoScrollSpeed?: number;
   isScrollEnabled?: boolean;
+  /** Each change of this value scrolls the strip by the same distance, on the UI thread. */
+  panDistance?: SharedValue<number>;
   testID?: string;
   ref?: Ref<StripHandle<Item>>;
 }
@@ -42,12 +37,15 @@ export function Strip<Item>(props: StripProps<Item>) {
   const [isDragging, setIsDragging] = useState(false);
   const { itemWindow } = controller;
   const { items, scrollTarget } = useStore(itemWindow.store);
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const canvasHeight = Math.max(scrollTarget.y + viewportHeight, ...items.map(getBottom));
+  const scroller = useAnimatedScroller(scrollTarget);
+  const { scrollViewRef } = scroller;
   const isMotionReduced = useReducedMotion();
   const onViewportChange = useEffectEvent(props.onViewportChange);
   const onError = useEffectEvent(props.onError);
 
-  useAutoScroll(scrollViewRef, scrollTarget, isDragging ? 0 : autoScrollSpeed);
+  useAutoScroll(scroller, isDragging ? 0 : autoScrollSpeed);
+  usePanScroll(scroller, props.panDistance, canvasHeight - viewportHeight);
 
   useEffect(() => {
     const unsubscribeFromViewport = controller.viewportChanged.subscribe((event) => onViewportChange(event));
@@ -62,10 +60,6 @@ export function Strip<Item>(props: StripProps<Item>) {
   // The first run also starts the initial load.
   useEffect(() => controller.setDragging(isDragging), [controller, isDragging]);
 
-  useLayoutEffect(() => {
-    scrollViewRef.current?.scrollTo({ ...scrollTarget, animated: false });
-  }, [scrollViewRef, scrollTarget]);
-
   // A native scroll view clamps a jump that arrives before its content has the new size.
   function repeatPendingJump() {
     if (controller.isJumpPending()) scrollViewRef.current?.scrollTo({ ...scrollTarget, animated: false });
@@ -78,7 +72,6 @@ export function Strip<Item>(props: StripProps<Item>) {
     getMountedItems: () => items.map((placed) => ({ ...placed, top: placed.top - itemWindow.getScrollY() })),
   }));
 
-  const canvasHeight = Math.max(scrollTarget.y + viewportHeight, ...items.map(getBottom));
   return (
     <Animated.ScrollView
       ref={scrollViewRef}

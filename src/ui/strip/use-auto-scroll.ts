@@ -1,40 +1,35 @@
 import { useEffect } from 'react';
-import type Animated from 'react-native-reanimated';
-import {
-  scrollTo,
-  useFrameCallback,
-  useScrollOffset,
-  useSharedValue,
-  type AnimatedRef,
-} from 'react-native-reanimated';
+import { scrollTo, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+
+import type { AnimatedScroller } from './use-animated-scroller';
 
 /** A larger difference from the requested offset means that the user or a rebase moved the scroll view. */
-const MAX_DRIFT = 12;
+const MAX_DRIFT = 24;
+const DEFAULT_FRAME_DURATION_MS = 16;
 const MAX_FRAME_DURATION_MS = 50;
 
-/** Scrolls down at `pixelsPerSecond`, on the UI thread; 0 stops it. `scrollTarget` is the view's last jump. */
+/** Scrolls down at `pixelsPerSecond`, on the UI thread. A speed of 0 stops it. */
 export function useAutoScroll(
-  scrollViewRef: AnimatedRef<Animated.ScrollView>,
-  scrollTarget: { y: number },
+  { scrollViewRef, scrollOffset }: AnimatedScroller,
   pixelsPerSecond: number,
 ): void {
-  const actualOffset = useScrollOffset(scrollViewRef);
   // Scroll views round their offset, so the fractional part is accumulated here.
   const requestedOffset = useSharedValue(0);
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const hasDrifted = Math.abs(actualOffset.get() - requestedOffset.get()) > MAX_DRIFT;
-    if (hasDrifted || timeSincePreviousFrame === null) {
-      requestedOffset.set(actualOffset.get());
+    if (Math.abs(scrollOffset.get() - requestedOffset.get()) > MAX_DRIFT) {
+      requestedOffset.set(scrollOffset.get());
       return;
     }
-    const seconds = Math.min(timeSincePreviousFrame, MAX_FRAME_DURATION_MS) / 1000;
+    const seconds =
+      Math.min(timeSincePreviousFrame ?? DEFAULT_FRAME_DURATION_MS, MAX_FRAME_DURATION_MS) / 1000;
     requestedOffset.set(requestedOffset.get() + seconds * pixelsPerSecond);
     scrollTo(scrollViewRef, 0, requestedOffset.get(), false);
   }, false);
 
-  // The offset is otherwise unknown until the first scroll event.
-  useEffect(() => actualOffset.set(scrollTarget.y), [actualOffset, scrollTarget]);
-
-  useEffect(() => frameCallback.setActive(pixelsPerSecond > 0), [frameCallback, pixelsPerSecond]);
+  useEffect(() => {
+    // A negative value counts as drift, so the first frame starts from the actual offset.
+    requestedOffset.set(-2 * MAX_DRIFT);
+    frameCallback.setActive(pixelsPerSecond > 0);
+  }, [frameCallback, requestedOffset, pixelsPerSecond]);
 }
