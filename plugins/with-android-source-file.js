@@ -1,0 +1,16 @@
+const { mkdir, writeFile } = require('node:fs/promises');
+const { dirname, join } = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
+
+/** Writes `content` to `path`, which is relative to `android/app/src`. */
+module.exports = function withAndroidSourceFile(config, { path, content }) {
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const filePath = join(modConfig.modRequest.platformProjectRoot, 'app/src', path);
+      await mkdir(dirname(filePath), { recursive: true });
+      await writeFile(filePath, content);
+      return modConfig;
+    },
+  ]);
+};
