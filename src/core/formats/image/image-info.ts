@@ -4,7 +4,7 @@ import { LIMITS } from '../../limits';
 import type { Size } from '../../ports/images';
 
 /** Each type is also its file extension. */
-export const IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'] as const;
+const IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'] as const;
 export type ImageType = (typeof IMAGE_TYPES)[number];
 
 /** `width` and `height` are those of the displayed image, after its EXIF orientation is applied. */
