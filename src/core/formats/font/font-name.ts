@@ -38,14 +38,18 @@ export async function readFontName(
       candidates.find(({ languageId }) => languageId === WINDOWS_LANGUAGE_IDS[language]) ??
       candidates.find(({ languageId }) => languageId === WINDOWS_LANGUAGE_IDS.en) ??
       candidates[0];
-    const name =
-      record &&
-      decodeText(record.bytes, 'utf-16be')
-        .replace(/[\0-\x20]+/g, ' ')
-        .trim();
-    if (name) return name.slice(0, MAX_NAME_LENGTH);
+    const name = record && decodeName(record.bytes);
+    if (name) return name;
   }
   return null;
+}
+
+function decodeName(bytes: Uint8Array): string {
+  return decodeText(bytes, 'utf-16be')
+    .replace(/[\0-\x20]+/g, ' ')
+    .trim()
+    .replace(/ Regular$/, '')
+    .slice(0, MAX_NAME_LENGTH);
 }
 
 /** Returns the UTF-16 records whose string lies inside `table`. */
