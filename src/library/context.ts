@@ -24,4 +24,6 @@ export interface LibraryContext {
   database: Database;
   events: LibraryEvents;
   preferences: PreferencesService;
+  /** See `trackFileWrites`. */
+  writtenRoots: ReadonlySet<string>;
 }

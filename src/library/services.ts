@@ -1,6 +1,7 @@
 import type { PlatformPorts } from '../core/ports/platform';
 import type { Database } from '../store/database';
 import { ChapterScanner } from './chapters/chapter-scanner';
+import { trackFileWrites } from './collection/write-tracking';
 import { createLibraryEvents, type LibraryContext } from './context';
 import { FontService } from './fonts/font-service';
 import { ImageCache } from './images/image-cache';
@@ -19,11 +20,12 @@ export interface Services extends LibraryContext {
   textSessions: TextSessionRegistry;
 }
 
-export async function createServices(platform: PlatformPorts, database: Database): Promise<Services> {
+export async function createServices(ports: PlatformPorts, database: Database): Promise<Services> {
+  const { platform, writtenRoots } = trackFileWrites(ports);
   const events = createLibraryEvents();
   const storedPreferences = await readPreferences(platform, database);
   const preferences = new PreferencesService(storedPreferences, database, events.backgroundTaskFailed.emit);
-  const context = { platform, database, events, preferences };
+  const context = { platform, database, events, preferences, writtenRoots };
 
   const chapterScanner = new ChapterScanner(context);
   const textSessions = new TextSessionRegistry(context, chapterScanner);
@@ -32,7 +34,7 @@ export async function createServices(platform: PlatformPorts, database: Database
     chapterScanner,
     fonts: new FontService(context),
     imageCache: new ImageCache(context),
-    importQueue: new ImportQueue(context, chapterScanner),
+    importQueue: new ImportQueue(context, chapterScanner, textSessions),
     narration: new NarrationService(context, textSessions),
     textSessions,
   };

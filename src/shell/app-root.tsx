@@ -6,16 +6,17 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { resolveUiLanguage } from '../core/preferences';
 import { selectReaderPrefs } from '../library/preferences-service';
 import { usePreferences, useServices } from '../library/services-context';
-import { createToastStore, ToastContext, useToast } from '../ui/overlays/toast-context';
+import { createToastStore, ToastContext } from '../ui/overlays/toast-context';
 import { ToastHost } from '../ui/overlays/toast-host';
 import { LanguageContext } from '../ui/strings/language-context';
 import { PALETTES, type Palette } from '../ui/theme/palettes';
 import { ThemeContext } from '../ui/theme/theme-context';
+import { BackgroundTasks } from './background-tasks';
 import { RootStack } from './root-stack';
 
 const DOCUMENT_TITLE_OPTIONS = { enabled: false };
@@ -42,19 +43,12 @@ export function AppRoot() {
           >
             <RootStack />
           </NavigationContainer>
-          <BackgroundErrorReporter />
+          <BackgroundTasks />
           <ToastHost />
         </ToastContext>
       </ThemeContext>
     </LanguageContext>
   );
-}
-
-function BackgroundErrorReporter() {
-  const { events } = useServices();
-  const { showError } = useToast();
-  useEffect(() => events.backgroundTaskFailed.subscribe(showError), [events, showError]);
-  return null;
 }
 
 function getFrontBookId(state: NavigationState | undefined): string | null {

@@ -7,6 +7,7 @@ import type { PlatformPorts } from '../core/ports/platform';
 import type { SqlConnection } from '../core/ports/sql';
 import { createServices, type Services } from '../library/services';
 import { openDatabase } from '../store/database';
+import { ScreenSizeProvider } from '../ui/screen/screen-size';
 import { Launcher } from './launcher';
 
 export interface AppDependencies {
@@ -37,7 +38,9 @@ export function createApp({ platform, openSqlConnection, PlatformHost }: AppDepe
       <GestureHandlerRootView>
         {PlatformHost && <PlatformHost />}
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <Launcher deviceSettings={platform.deviceSettings} getServices={getServices} />
+          <ScreenSizeProvider>
+            <Launcher deviceSettings={platform.deviceSettings} getServices={getServices} />
+          </ScreenSizeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useState } from 'react';
 
 import { ComicReaderScreen } from '../features/comic-reader/comic-reader-screen';
+import { ImportHost } from '../features/library/importing/import-host';
 import { LibraryScreen } from '../features/library/library-screen';
 import { NextVolumeOffer } from '../features/library/next-volume-offer';
 import { SettingsScreen } from '../features/settings/settings-screen';
@@ -67,6 +68,7 @@ export const RootStack = memo(function RootStack() {
         <Stack.Screen name="EditList" component={EditListScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
+      <ImportHost />
       {exportBookId !== null && (
         <ExportFlow key={exportBookId} bookId={exportBookId} onFinish={() => setExportBookId(null)} />
       )}

@@ -46,7 +46,7 @@ test('edge taps turn forward and back to the same page', async ({ page }) => {
   await expect(getReaderPage(page)).toHaveText(firstPageText);
 });
 
-for (const transition of ['Slide', 'Page curl', 'None']) {
+for (const transition of ['Slide', 'Curl', 'None']) {
   test(`a swipe turns exactly one page with the transition "${transition}"`, async ({ page }) => {
     await changeDisplaySettings(page, ['radio', transition]);
     const { x } = await getReaderPage(page).boundingBox();

@@ -20,7 +20,7 @@ export interface LayoutMetrics extends Pick<
 export interface BlockStyle {
   text: ParagraphTextStyle;
   insetLeft: number;
-  /** Drawn before the first line. React Native has no text-indent. */
+  /** A list marker or an indent, drawn before the first line. React Native has no text-indent. */
   indentText: string;
 }
 
@@ -29,6 +29,7 @@ const MAX_HEADING_LINE_SPACING = 1.5;
 const MAX_INSET_FRACTION = 0.35;
 const HANGUL_PATTERN = /[가-힣]/;
 const EM_SPACE = '\u2003';
+const NO_BREAK_SPACE = '\u00A0';
 
 export function getBlockStyle(paragraph: Paragraph, metrics: LayoutMetrics): BlockStyle {
   const format = getTextFormat(paragraph);
@@ -41,14 +42,9 @@ export function getBlockStyle(paragraph: Paragraph, metrics: LayoutMetrics): Blo
     Math.min((format.indentLevel ?? 0) * metrics.size, metrics.width * MAX_INSET_FRACTION),
   );
   const isCentered = (isHeading && paragraph.startsPage) || format.kind === 'caption';
-  const isIndented =
-    metrics.indentFirstLine &&
-    format.kind === 'body' &&
-    !format.alignment &&
-    paragraph.breakBefore !== 'none';
   return {
     insetLeft,
-    indentText: isIndented ? EM_SPACE : '',
+    indentText: getIndentText(paragraph, metrics),
     text: {
       fontFamily: format.kind === 'preformatted' ? metrics.monospaceFamily : metrics.fontFamily,
       fontSize,
@@ -86,6 +82,13 @@ export function getSpaceBetween(previous: Paragraph, next: Paragraph, metrics: L
 
 function getTextFormat({ format }: Paragraph): TextBlockFormat {
   return format.kind === 'image' || format.kind === 'rule' ? { kind: 'body' } : format;
+}
+
+function getIndentText(paragraph: Paragraph, metrics: LayoutMetrics): string {
+  const { kind, alignment, marker } = getTextFormat(paragraph);
+  if (paragraph.breakBefore === 'none' || paragraph.breakBefore === 'line') return '';
+  if (marker) return `${marker}${NO_BREAK_SPACE}`;
+  return metrics.indentFirstLine && kind === 'body' && !alignment ? EM_SPACE : '';
 }
 
 function getFontScale({ kind, headingLevel = 1 }: TextBlockFormat): number {

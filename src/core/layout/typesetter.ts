@@ -99,9 +99,7 @@ export class Typesetter {
   private async measureObject(paragraph: Paragraph, style: BlockStyle): Promise<Block> {
     const { format, text } = paragraph;
     const naturalSize =
-      format.kind === 'image'
-        ? await this.document.source.resources?.readImageSize(format.resourcePath)
-        : null;
+      format.kind === 'image' ? await this.document.source.resources?.openImage(format.resourcePath) : null;
     const imageSize = naturalSize ? shrinkToFit(naturalSize, this.metrics) : null;
     const height = imageSize?.height ?? style.text.lineHeight;
     return { paragraph, style, imageSize, lines: [{ start: 0, end: text.length, height }] };

@@ -10,6 +10,8 @@ export interface TextBlockFormat {
   /** Nesting depth of the enclosing quotes and lists. */
   indentLevel?: number;
   alignment?: 'center' | 'right';
+  /** The bullet or number of a list item. It is drawn before the block, but is not part of its text. */
+  marker?: string;
 }
 
 export type BlockFormat =

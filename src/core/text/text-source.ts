@@ -2,6 +2,7 @@ import type { Checkpoint } from '../async/checkpoint';
 import type { TextEncoding } from '../book';
 import type { Size } from '../ports/images';
 import type { FormattedText, TextLink } from './formatting';
+import type { OffsetRange } from './positions';
 
 /** A piece of a book's original text that loads independently. It may be empty. */
 export interface SourceSection extends FormattedText {
@@ -13,6 +14,8 @@ export interface SourceSection extends FormattedText {
   endProgress: number;
   /** What precedes the section: a page break, a line break, or the same line of text. */
   boundary: 'page' | 'line' | 'inline';
+  /** For TXT, the end of the line before the section. It decides whether joining continues across the edge. */
+  previousLine?: string;
 }
 
 export interface ChapterEntry {
@@ -36,13 +39,19 @@ export interface ChapterScanStep {
   resumeState: string | null;
 }
 
+/** An image of a book. `width` and `height` are its natural size. */
+export interface BookImage extends Size {
+  /** Unique within the book, and safe to use in a path. */
+  fileName: string;
+  readChunks(): AsyncIterable<Uint8Array>;
+}
+
 /** The images and links of a book. */
 export interface TextResources {
-  /** Resolves with null if the image is missing or unreadable. */
-  readImageSize(resourcePath: string): Promise<Size | null>;
-  readImageChunks(resourcePath: string): AsyncIterable<Uint8Array>;
-  /** Resolves with the source offset of the link's target, or with null if it is not in the book. */
-  resolveLink(link: TextLink): Promise<number | null>;
+  /** Resolves with null if the image is missing, remote or unreadable. */
+  openImage(resourcePath: string): Promise<BookImage | null>;
+  /** Resolves with the source offsets of the link's target element, or with null if it is not in the book. */
+  resolveLink(link: TextLink): Promise<OffsetRange | null>;
 }
 
 /** The undecoded bytes of a book's sections, for tasks that can skip a section without decoding it. */

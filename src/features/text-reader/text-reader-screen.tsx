@@ -43,6 +43,7 @@ function TextReader({ navigation, endOfBookOffer, onExport }: TextReaderScreenPr
   const { narration } = useServices();
   const { bookId } = useSession();
   const isSpeaking = useStore(narration.store, (state) => state.isPlaying);
+  const isNarrationOpen = useStore(narration.store, (state) => state.bookId !== null);
   const isFirstVisit = useSessionState((state) => state.book.lastOpenedAt === null);
   const isAtEnd = useSessionState((state) => state.position.progress === 1);
   const [areBarsVisible, setAreBarsVisible] = useState(false);
@@ -72,8 +73,9 @@ function TextReader({ navigation, endOfBookOffer, onExport }: TextReaderScreenPr
       />
       <ReaderChrome
         areBarsVisible={areBarsVisible}
-        topBar={<TopBar navigation={navigation} onOpenSheet={showSheet} />}
+        topBar={<TopBar navigation={navigation} onOpenSheet={showSheet} onStartSpeech={hideBars} />}
         bottomBar={<BottomBar />}
+        dockedBar={isNarrationOpen && <ReadAloudBar />}
       >
         {isFirstVisit && <MenuHint areBarsVisible={areBarsVisible} />}
         <EncodingBanner onOpenPicker={() => showSheet('encoding')} />
@@ -81,7 +83,6 @@ function TextReader({ navigation, endOfBookOffer, onExport }: TextReaderScreenPr
         <JumpReturn areBarsVisible={areBarsVisible} />
         <MatchNavigator />
         {isAutoScrolling && <AutoScrollPill onStop={stopAutoScroll} />}
-        <ReadAloudBar />
       </ReaderChrome>
       {openSheet === 'contents' && <ContentsSheet onClose={closeSheet} />}
       {openSheet === 'display' && (

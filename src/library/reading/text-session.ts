@@ -145,7 +145,7 @@ export class TextSession {
           ? previous.document.source
           : await openTextSource(this.context, book, this.file);
       this.store.setState({
-        ...(await loadBookState(this.context, book, source, previous.position)),
+        ...(await loadBookState(this.context, book, source, this.store.getState().position)),
         layoutRequest: { isAnchorExact },
         visibleRange: null,
         searchHighlight: null,
@@ -153,6 +153,15 @@ export class TextSession {
       });
       return result;
     });
+  }
+
+  /** Rewrites the stored positions that an edit has invalidated. Call it from a `changeText` callback. */
+  remapPositions(remapPosition: (position: StoredPosition) => StoredPosition): void {
+    this.store.setState(({ position, returnTarget }) => ({
+      position: remapPosition(position),
+      returnTarget: returnTarget && { ...returnTarget, position: remapPosition(returnTarget.position) },
+    }));
+    this.scheduleSave();
   }
 
   /** Reloads the text if the chapter scan changed its headings. Working positions stay valid. */

@@ -24,19 +24,29 @@ interface DialogProps {
   /** They follow the cancel button. */
   actions: readonly DialogAction[];
   cancelLabel?: string;
+  /** Set it where a stray touch must not cancel a long task. */
+  ignoresBackdropPress?: boolean;
   /** Called on cancel, and before an action's `onPress`. Must unmount the dialog. */
   onClose: () => void;
   children?: ReactNode | ((close: CloseOverlay) => ReactNode);
 }
 
-export function Dialog({ title, message, actions, cancelLabel, onClose, children }: DialogProps) {
+export function Dialog({
+  title,
+  message,
+  actions,
+  cancelLabel,
+  ignoresBackdropPress,
+  onClose,
+  children,
+}: DialogProps) {
   const theme = useTheme();
   const strings = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const isStacked = actions.length > 1;
   const buttonStyle = !isStacked && styles.rowButton;
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} ignoresBackdropPress={ignoresBackdropPress} onClose={onClose}>
       {(close) => (
         <View style={[styles.frame, { marginTop: insets.top }]}>
           <View style={[styles.panel, { backgroundColor: theme.surface }]}>

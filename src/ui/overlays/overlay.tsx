@@ -13,11 +13,12 @@ interface OverlayProps {
   /** Must unmount the overlay. */
   onClose: () => void;
   hasScrim?: boolean;
+  ignoresBackdropPress?: boolean;
   children: (close: CloseOverlay) => ReactNode;
 }
 
 /** The modal layer under sheets and dialogs. It is visible for as long as it is mounted. */
-export function Overlay({ label, onClose, hasScrim = true, children }: OverlayProps) {
+export function Overlay({ label, onClose, hasScrim = true, ignoresBackdropPress, children }: OverlayProps) {
   const [dismissal, setDismissal] = useState<{ action?: () => void } | null>(null);
 
   function finishClosing(action?: () => void) {
@@ -43,7 +44,7 @@ export function Overlay({ label, onClose, hasScrim = true, children }: OverlayPr
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => close()}
+          onPress={ignoresBackdropPress ? undefined : () => close()}
           style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
         />
         <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={() => close()} style={styles.content}>

@@ -12,12 +12,14 @@ interface ReaderChromeProps {
   areBarsVisible: boolean;
   topBar: ReactNode;
   bottomBar: ReactNode;
+  /** A bar that covers the page's footer, and rides on the bottom bar while that shows. */
+  dockedBar?: ReactNode;
   /** Floating controls, stacked above the bottom bar. */
   children?: ReactNode;
 }
 
 /** The layer above a reader's pages. It never changes their size. */
-export function ReaderChrome({ areBarsVisible, topBar, bottomBar, children }: ReaderChromeProps) {
+export function ReaderChrome({ areBarsVisible, topBar, bottomBar, dockedBar, children }: ReaderChromeProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.passThrough]}>
@@ -33,7 +35,14 @@ export function ReaderChrome({ areBarsVisible, topBar, bottomBar, children }: Re
       >
         {children}
       </View>
-      <View style={[styles.bottomArea, styles.passThrough, { minHeight: insets.bottom + FOOTER_CLEARANCE }]}>
+      {dockedBar}
+      <View
+        style={[
+          styles.bottomArea,
+          styles.passThrough,
+          { minHeight: insets.bottom + (dockedBar ? 0 : FOOTER_CLEARANCE) },
+        ]}
+      >
         <ReaderBar edge="bottom" isVisible={areBarsVisible}>
           {bottomBar}
         </ReaderBar>

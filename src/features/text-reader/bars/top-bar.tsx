@@ -24,9 +24,10 @@ export type ReaderSheetName = 'contents' | 'display' | 'encoding' | 'menu';
 interface TopBarProps {
   navigation: ScreenProps<'TextReader'>['navigation'];
   onOpenSheet: (name: ReaderSheetName) => void;
+  onStartSpeech: () => void;
 }
 
-export function TopBar({ navigation, onOpenSheet }: TopBarProps) {
+export function TopBar({ navigation, onOpenSheet, onStartSpeech }: TopBarProps) {
   const strings = useStrings(readerStrings);
   const common = useStrings(commonStrings);
   const { id: bookId, title } = useSessionState((state) => state.book);
@@ -50,7 +51,7 @@ export function TopBar({ navigation, onOpenSheet }: TopBarProps) {
         label={strings.displaySettings}
         onPress={() => onOpenSheet('display')}
       />
-      <ReadAloudButton />
+      <ReadAloudButton onStart={onStartSpeech} />
     </>
   );
 

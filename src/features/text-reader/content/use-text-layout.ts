@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -11,6 +11,7 @@ import type { ReaderPrefs } from '../../../core/preferences';
 import { selectReaderPrefs, type Preferences } from '../../../library/preferences-service';
 import { resolvePageNumber } from '../../../library/reading/page-number';
 import { usePreferences, useServices } from '../../../library/services-context';
+import { useScreenSize } from '../../../ui/screen/screen-size';
 import { useSession, useSessionState } from '../session/session-context';
 import { computePageGeometry, type PageGeometry } from './page-geometry';
 
@@ -43,7 +44,7 @@ export function useTextLayout(): TextLayout | undefined {
       selectTypography(selectReaderPrefs(preferences, session.bookId)),
     ),
   );
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useScreenSize();
   const insets = useSafeAreaInsets();
   const geometry = useMemo(
     () => computePageGeometry({ width, height }, insets, typography.margin, typography.size),
