@@ -37,7 +37,12 @@ async function inspectFile(services: Services, file: string, includesText: boole
   // npm runs scripts in the project's root, and passes the caller's working directory in INIT_CWD.
   const absolutePath = resolve(process.env.INIT_CWD ?? '.', file);
   const { outcomes } = await services.importQueue.importFiles([createNodeFile(absolutePath)]);
+  const hasBooks = outcomes.some((outcome) => outcome.status !== 'refused');
   for (const outcome of outcomes) {
+    if (outcome.status === 'refused' && hasBooks) {
+      console.error(`${file}: skipped ${outcome.fileName}: ${describeError(outcome.error, 'en')}`);
+      continue;
+    }
     const description =
       outcome.status === 'refused'
         ? describeRefusal(outcome.error)

@@ -21,7 +21,7 @@ export function LibraryScreen({ navigation, miniPlayer }: LibraryScreenProps) {
   const { value = [] } = useAsyncValue(loadBooks, events.booksChanged.subscribe);
 
   async function importFiles() {
-    for (const file of await platform.filePicker.pickFiles('books')) await importQueue.importFile(file);
+    await importQueue.importFiles(await platform.filePicker.pickFiles('books'));
   }
 
   return (

@@ -1,56 +1,91 @@
-import { createCheckpoint } from '../../core/async/checkpoint';
-import { toAppError } from '../../core/errors';
-import { withFileSource } from '../../core/files/byte-sources';
-import { storeExternalFile } from '../../core/files/file-operations';
-import { createId } from '../../core/ids';
+import type { Checkpoint } from '../../core/async/checkpoint';
+import type { Unsubscribe } from '../../core/async/emitter';
+import { createSerialQueue } from '../../core/async/serial-queue';
 import type { ExternalFile } from '../../core/ports/files';
-import { getBook, insertBook } from '../../store/queries/books';
 import type { ChapterScanner } from '../chapters/chapter-scanner';
 import type { LibraryContext } from '../context';
-import { analyzeTxtBook } from '../formats/txt-book';
-import { getBookDirectory } from '../storage-paths';
-import type { ImportOutcome, ImportReport } from './import-report';
+import { TextSessionRegistry } from '../reading/text-session-registry';
+import type { ImportContext } from './import-context';
+import type { ImportListener } from './import-listener';
+import type { ImportReport } from './import-report';
+import { ImportRun } from './import-run';
+import { listDirectoryItems, listPickedItems, type ItemList } from './item-lists';
 
+/** The other books of a large import are scanned when they are first opened. */
+const MAX_EAGER_SCAN_COUNT = 3;
+
+/** Without a UI to ask, no book is ever replaced. */
+const SILENT_LISTENER: ImportListener = {
+  onProgress() {},
+  confirmUpdate: async () => 'add',
+  onFinish() {},
+};
+
+/** Runs imports one at a time. Each takes ownership of its files, and reports failures instead of rejecting. */
 export class ImportQueue {
-  constructor(
-    private readonly context: LibraryContext,
-    private readonly chapterScanner: ChapterScanner,
-    _textSessions?: unknown,
-  ) {}
+  private readonly context: ImportContext;
+  private readonly enqueue = createSerialQueue();
+  private listener = SILENT_LISTENER;
+  private abortController: AbortController | null = null;
 
-  async importFiles(files: readonly ExternalFile[]): Promise<ImportReport> {
-    const outcomes: ImportOutcome[] = [];
-    for (const file of files) {
-      try {
-        const book = await getBook(this.context.database.orm, await this.importFile(file));
-        outcomes.push({ status: 'added', fileName: file.name, book });
-      } catch (error) {
-        outcomes.push({ status: 'refused', fileName: file.name, error: toAppError(error) });
-      }
-    }
-    return { outcomes };
+  constructor(
+    context: LibraryContext,
+    chapterScanner: ChapterScanner,
+    textSessions = new TextSessionRegistry(context, chapterScanner),
+  ) {
+    this.context = { ...context, chapterScanner, textSessions };
   }
 
-  async importFile(file: ExternalFile): Promise<string> {
-    const { platform, database, events } = this.context;
-    const bookId = createId();
-    const filePath = `${getBookDirectory(bookId)}/source`;
-    const checkpoint = createCheckpoint(platform.clock);
-    await storeExternalFile(platform.documents, file, filePath, { checkpoint });
-    await withFileSource(platform.documents.openSource(filePath), async (source) => {
-      const { fields } = await analyzeTxtBook(this.context, source, { bookId, checkpoint });
-      await insertBook(database.orm, {
-        ...fields,
-        id: bookId,
-        title: file.name.replace(/\.\w+$/, ''),
-        filePath,
-        fileSize: source.size,
-        fingerprint: bookId,
-        addedAt: platform.clock.now(),
-      });
+  setListener(listener: ImportListener): Unsubscribe {
+    this.listener = listener;
+    return () => {
+      if (this.listener === listener) this.listener = SILENT_LISTENER;
+    };
+  }
+
+  importFiles(files: readonly ExternalFile[]): Promise<ImportReport> {
+    const { documents } = this.context.platform;
+    return this.runImport(files, files[0]?.name, (checkpoint) =>
+      listPickedItems(documents, files, checkpoint),
+    );
+  }
+
+  /** Imports the files of a picked directory as a bundle. */
+  importDirectory(files: readonly ExternalFile[]): Promise<ImportReport> {
+    const { documents } = this.context.platform;
+    return this.runImport(files, files[0]?.directoryNames[0], (checkpoint) =>
+      listDirectoryItems(documents, files, checkpoint),
+    );
+  }
+
+  /** Stops the running import. The books that it has already added stay. */
+  cancelImport(): void {
+    this.abortController?.abort();
+  }
+
+  private runImport(
+    files: readonly ExternalFile[],
+    name: string | undefined,
+    listItems: (checkpoint: Checkpoint) => Promise<ItemList>,
+  ): Promise<ImportReport> {
+    const { events } = this.context;
+    return this.enqueue(async () => {
+      this.abortController = new AbortController();
+      const run = new ImportRun(this.context, () => this.listener, this.abortController.signal);
+      const report = await run.importAll(name ?? '', listItems);
+      events.booksChanged.emit();
+      this.listener.onFinish(report);
+      for (const file of files) await file.release().catch(events.backgroundTaskFailed.emit);
+      this.startScans(report);
+      return report;
     });
-    events.booksChanged.emit();
-    this.chapterScanner.startScan(bookId);
-    return bookId;
+  }
+
+  private startScans({ outcomes }: ImportReport): void {
+    for (const outcome of outcomes.slice(0, MAX_EAGER_SCAN_COUNT)) {
+      if (outcome.status === 'added' && outcome.book.format !== 'comic') {
+        this.context.chapterScanner.startScan(outcome.book.id);
+      }
+    }
   }
 }

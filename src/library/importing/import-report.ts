@@ -1,5 +1,5 @@
-import type { BookFormat } from '../../core/book';
 import type { AppError } from '../../core/errors';
+import type { Book } from '../../store/schema/books';
 
 /**
  * A file that led to a book:
@@ -7,11 +7,12 @@ import type { AppError } from '../../core/errors';
  * - 'duplicate': the library already had the same file.
  * - 'repaired': the file of an existing book was missing, and this one replaced it.
  * - 'updated': the file continues an existing book, and replaced its file.
+ * - 'declined': the file continues an existing book, and the user chose not to import it.
  */
 export interface ImportedBook {
-  status: 'added' | 'duplicate' | 'repaired' | 'updated';
+  status: 'added' | 'duplicate' | 'repaired' | 'updated' | 'declined';
   fileName: string;
-  book: { id: string; title: string; format: BookFormat };
+  book: Pick<Book, 'id' | 'title' | 'format'>;
 }
 
 export interface RefusedFile {
@@ -25,4 +26,10 @@ export type ImportOutcome = ImportedBook | RefusedFile;
 export interface ImportReport {
   /** One outcome for each book or refused file, in natural order. */
   outcomes: ImportOutcome[];
+  /** The covers, notes and metadata files of bundles. */
+  extraFileNames: string[];
+  /** Why the import ended early. The books before that point stay in the library. */
+  stopReason: 'cancelled' | 'storage-full' | null;
+  /** The files without an outcome, because the import ended early. */
+  remainingFileCount: number;
 }
