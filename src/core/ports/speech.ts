@@ -33,7 +33,7 @@ export interface SpeechEngine {
    * caller resumes by speaking it again. Discarded utterances may still emit events.
    */
   pause(): Promise<void>;
-  /** Like `pause`, and releases the engine. The next call starts a new one. */
+  /** Like `pause`, and releases the engine. `listVoices` starts a new one, and must precede the next `speak`. */
   stop(): Promise<void>;
   subscribe(listener: (event: UtteranceEvent) => void): Unsubscribe;
 }

@@ -45,6 +45,15 @@ export async function* iterateSentences(
   if (unfinishedSentence) yield unfinishedSentence;
 }
 
+/** Resolves with the sentence that contains or follows `position`, or with null if there is none. */
+export async function findSentenceAt(
+  document: TextDocument,
+  position: TextPosition,
+): Promise<Sentence | null> {
+  const { value } = await iterateSentences(document, position).next();
+  return value ?? null;
+}
+
 /** Resolves with the last sentence that ends at or before `position`, or with null if there is none. */
 export async function findPreviousSentence(
   document: TextDocument,
