@@ -10,6 +10,7 @@ import { EditListScreen } from '../features/text-reader/editing/edit-list-screen
 import { EditPageScreen } from '../features/text-reader/editing/edit-page-screen';
 import { ExportFlow } from '../features/text-reader/editing/export-flow';
 import { MiniPlayer } from '../features/text-reader/read-aloud/mini-player';
+import { NarrationNotices } from '../features/text-reader/read-aloud/narration-notices';
 import { SearchScreen } from '../features/text-reader/search/search-screen';
 import { TextReaderScreen } from '../features/text-reader/text-reader-screen';
 import type { RouteParams } from '../ui/routes';
@@ -69,6 +70,7 @@ export const RootStack = memo(function RootStack() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
       <ImportHost />
+      <NarrationNotices />
       {exportBookId !== null && (
         <ExportFlow key={exportBookId} bookId={exportBookId} onFinish={() => setExportBookId(null)} />
       )}
