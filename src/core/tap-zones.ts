@@ -4,7 +4,7 @@ import type { TapLayout } from './preferences';
 export type TurnDirection = 1 | -1;
 
 /** Width of each edge zone, as a fraction of the screen. */
-const EDGE_ZONE_WIDTH = 0.3;
+export const EDGE_ZONE_WIDTH = 0.3;
 
 const EDGE_DIRECTIONS: Record<TapLayout, { leading: TurnDirection; trailing: TurnDirection }> = {
   edges: { leading: -1, trailing: 1 },
