@@ -1,7 +1,16 @@
-import type { FormattedText } from './formatting';
+import { findFloorIndex } from '../binary-search';
+import type { FormattedText, InlineSpan } from './formatting';
 import type { JoinProfile } from './joining/join-profile';
-import type { Paragraph } from './paragraph';
+import { splitSourceLines, type SourceLine } from './joining/source-lines';
+import { getDisplayOffset, type Paragraph } from './paragraph';
+import { capParagraphLength } from './paragraphs/length-cap';
+import type { LineGroup } from './paragraphs/line-group';
+import { groupMarkupLines } from './paragraphs/markup-line-groups';
+import { groupPlainLines } from './paragraphs/plain-line-groups';
 import type { SourceSection } from './text-source';
+
+/** Text views break lines at these, expand them or drop them, which would upset measured offsets. */
+const CONTROL_CHARACTER_PATTERN = /[\0-\t\v-\x1F\x7F-\x9F\u2028\u2029]/g;
 
 export interface ParagraphOptions {
   joinLines: boolean;
@@ -14,21 +23,59 @@ export function buildParagraphs(
   source: SourceSection,
   workingText: FormattedText,
   chapterOffsets: readonly number[],
-  _options: ParagraphOptions,
+  { joinLines, joinProfile }: ParagraphOptions,
 ): Paragraph[] {
-  return [...workingText.text.matchAll(/\S(?:[^\n]*\S)?/g)].map(({ 0: text, index: start }) => {
-    const isChapterStart = chapterOffsets.includes(start);
-    return {
-      sectionIndex: source.index,
-      start,
-      end: start + text.length,
-      text,
-      lineOrigins: [{ displayOffset: 0, workingOffset: start }],
-      format: isChapterStart ? { kind: 'heading', headingLevel: 2 } : { kind: 'body' },
-      spans: [],
-      breakBefore: 'paragraph',
-      isChapterStart,
-      startsPage: isChapterStart,
-    };
-  });
+  const text = workingText.text.replace(CONTROL_CHARACTER_PATTERN, ' ');
+  const lines = splitSourceLines(text);
+  const chapterLines = findChapterLines(lines, chapterOffsets);
+  const previousLine = splitSourceLines(source.previousLine ?? '')[0];
+  const groups = joinProfile
+    ? groupPlainLines(lines, chapterLines, { profile: joinProfile, joinLines, previousLine })
+    : groupMarkupLines(lines, chapterLines, { text, blocks: workingText.blocks });
+
+  const paragraphs = groups.flatMap((group) => capParagraphLength(createParagraph(source.index, group)));
+  const [firstParagraph] = paragraphs;
+  if (firstParagraph && source.boundary === 'page') firstParagraph.startsPage = true;
+  if (firstParagraph && source.boundary === 'inline' && lines[0]?.blankLinesBefore === 0) {
+    firstParagraph.breakBefore = 'none';
+  }
+  if (workingText.spans.length > 0) {
+    for (const paragraph of paragraphs) paragraph.spans = listDisplaySpans(paragraph, workingText.spans);
+  }
+  return paragraphs;
+}
+
+/** Returns the line that holds each offset, or the next line where the offset is in white space. */
+function findChapterLines(lines: readonly SourceLine[], chapterOffsets: readonly number[]): Set<SourceLine> {
+  return new Set(
+    chapterOffsets.flatMap((offset) => lines[findFloorIndex(lines, offset, (line) => line.end) + 1] ?? []),
+  );
+}
+
+function createParagraph(sectionIndex: number, group: LineGroup): Paragraph {
+  const { start, end, text, lineOrigins, format, breakBefore, isChapterStart } = group;
+  return {
+    sectionIndex,
+    start,
+    end,
+    text,
+    lineOrigins,
+    format,
+    spans: [],
+    breakBefore,
+    isChapterStart,
+    startsPage: isChapterStart,
+  };
+}
+
+/** Returns the parts of `spans` that lie in `paragraph`, with display offsets. */
+function listDisplaySpans(paragraph: Paragraph, spans: readonly InlineSpan[]): InlineSpan[] {
+  const { sectionIndex } = paragraph;
+  const firstIndex = findFloorIndex(spans, paragraph.start, (span) => span.end) + 1;
+  const lastIndex = findFloorIndex(spans, paragraph.end - 1, (span) => span.start);
+  return spans.slice(firstIndex, lastIndex + 1).map((span) => ({
+    start: getDisplayOffset(paragraph, { sectionIndex, offset: span.start }),
+    end: getDisplayOffset(paragraph, { sectionIndex, offset: span.end }),
+    format: span.format,
+  }));
 }

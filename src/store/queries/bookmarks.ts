@@ -1,4 +1,4 @@
-import { asc, eq, inArray } from 'drizzle-orm';
+import { and, asc, between, eq, inArray } from 'drizzle-orm';
 
 import type { Orm } from '../database';
 import { bookmarks, type Bookmark } from '../schema/bookmarks';
@@ -9,6 +9,25 @@ export function listBookmarks(orm: Orm, bookId: string): Promise<Bookmark[]> {
     .from(bookmarks)
     .where(eq(bookmarks.bookId, bookId))
     .orderBy(asc(bookmarks.progress))
+    .all();
+}
+
+export function listManualBookmarksBetween(
+  orm: Orm,
+  bookId: string,
+  minProgress: number,
+  maxProgress: number,
+): Promise<Bookmark[]> {
+  return orm
+    .select()
+    .from(bookmarks)
+    .where(
+      and(
+        eq(bookmarks.bookId, bookId),
+        between(bookmarks.progress, minProgress, maxProgress),
+        eq(bookmarks.kind, 'manual'),
+      ),
+    )
     .all();
 }
 

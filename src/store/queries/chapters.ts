@@ -1,8 +1,51 @@
-import { and, asc, between, desc, eq, lte } from 'drizzle-orm';
+import { and, asc, between, desc, eq, gte, lte, sql } from 'drizzle-orm';
 
-import type { SourceSection } from '../../core/text/text-source';
+import type { ChapterEntry, ChapterScanStep, SourceSection } from '../../core/text/text-source';
+import { splitIntoBatches } from '../batches';
 import type { Orm } from '../database';
-import { chapters, chapterScans, type Chapter } from '../schema/chapters';
+import { chapters, chapterScans, type Chapter, type ChapterScan } from '../schema/chapters';
+
+/** Returns the table of contents, with edited titles in place of the original ones. */
+export async function listChapters(orm: Orm, bookId: string): Promise<ChapterEntry[]> {
+  // Raw values, because drizzle's row mapping is too slow for 10,000 rows without a JIT.
+  const rows = await orm.values<[string, number, number, number, number | null]>(sql`
+    select coalesce(${chapters.editedTitle}, ${chapters.title}), ${chapters.startOffset}, ${chapters.progress},
+      ${chapters.depth}, ${chapters.number}
+    from ${chapters} where ${chapters.bookId} = ${bookId} order by ${chapters.index}`);
+  return rows.map((row) => ({
+    title: row[0],
+    startOffset: row[1],
+    progress: row[2],
+    depth: row[3],
+    number: row[4],
+  }));
+}
+
+export function findChapterScan(orm: Orm, bookId: string): Promise<ChapterScan | undefined> {
+  return orm.select().from(chapterScans).where(eq(chapterScans.bookId, bookId)).get();
+}
+
+/** Call it in a transaction. */
+export async function saveChapterScanStep(orm: Orm, bookId: string, step: ChapterScanStep): Promise<void> {
+  const { firstChapterIndex, scannedSectionCount, resumeState } = step;
+  await orm.delete(chapters).where(and(eq(chapters.bookId, bookId), gte(chapters.index, firstChapterIndex)));
+  const rows = step.chapters.map((chapter, index) => ({
+    ...chapter,
+    bookId,
+    index: firstChapterIndex + index,
+  }));
+  for (const batch of splitIntoBatches(rows)) await orm.insert(chapters).values(batch);
+  await orm
+    .insert(chapterScans)
+    .values({ bookId, scannedSectionCount, resumeState })
+    .onConflictDoUpdate({ target: chapterScans.bookId, set: { scannedSectionCount, resumeState } });
+}
+
+/** Deletes a book's chapters and scan state, so that its next scan starts over. Call it in a transaction. */
+export async function deleteChapterScan(orm: Orm, bookId: string): Promise<void> {
+  await orm.delete(chapters).where(eq(chapters.bookId, bookId));
+  await orm.delete(chapterScans).where(eq(chapterScans.bookId, bookId));
+}
 
 /** Returns the source offsets of the chapters in `section`, or null if the scan has not reached it. */
 export async function listSectionChapterOffsets(

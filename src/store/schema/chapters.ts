@@ -34,3 +34,4 @@ export const chapterScans = sqliteTable('chapter_scans', {
 });
 
 export type Chapter = typeof chapters.$inferSelect;
+export type ChapterScan = typeof chapterScans.$inferSelect;

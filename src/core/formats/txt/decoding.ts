@@ -5,15 +5,19 @@ import { countOccurrences } from '../../text/characters';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-/**
- * Decodes `bytes`, replacing invalid sequences with U+FFFD and each line end with LF.
- * A leading byte order mark is dropped only if `isFileStart`.
- */
+/** Decodes `bytes`, replacing invalid sequences with U+FFFD. A byte order mark is dropped if `isFileStart`. */
+export function decodeRawText(bytes: Uint8Array, encoding: TextEncoding, isFileStart = true): string {
+  return new TextDecoder(getWhatwgLabel(encoding), { ignoreBOM: !isFileStart }).decode(bytes);
+}
+
+/** Like `decodeRawText`, and replaces each CRLF and CR with LF. */
 export function decodeText(bytes: Uint8Array, encoding: TextEncoding, isFileStart = true): string {
-  // The WHATWG encoding named 'euc-kr' is CP949.
-  const label = encoding === 'cp949' ? 'euc-kr' : encoding;
-  const text = new TextDecoder(label, { ignoreBOM: !isFileStart }).decode(bytes);
-  return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  return decodeRawText(bytes, encoding, isFileStart).replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+}
+
+/** The WHATWG encoding named 'euc-kr' is CP949. */
+export function getWhatwgLabel(encoding: TextEncoding): string {
+  return encoding === 'cp949' ? 'euc-kr' : encoding;
 }
 
 /** Returns the fraction of `text` that is U+FFFD, from 0 to 1. */

@@ -5,7 +5,8 @@ import type { EncodedSections, SourceSection } from '../../text/text-source';
 import { decodeText } from './decoding';
 import { CUT_WINDOW_BYTES, findSectionCut, SECTION_BYTES } from './section-cut';
 
-const SECTIONS_PER_SEQUENTIAL_READ = 32;
+const BATCH_SECTION_COUNT = 32;
+const PREVIOUS_LINE_BYTES = 512;
 
 export interface EncodedSection {
   index: number;
@@ -33,15 +34,21 @@ export class TxtSections implements EncodedSections {
   }
 
   async *readSections(firstIndex: number): AsyncGenerator<EncodedSection, void> {
-    for (
-      let batchStart = firstIndex;
-      batchStart < this.sectionCount;
-      batchStart += SECTIONS_PER_SEQUENTIAL_READ
-    ) {
-      const batchSize = Math.min(SECTIONS_PER_SEQUENTIAL_READ, this.sectionCount - batchStart);
-      const bytes = await this.readSectionRange(batchStart, batchSize);
-      for (let index = 0; index < batchSize; index += 1) {
-        yield this.cutSection(batchStart + index, bytes.subarray(index * SECTION_BYTES));
+    // Each batch is read while the previous one is consumed. Its error is thrown only if the batch is needed.
+    const prefetchBatch = (index: number) =>
+      Promise.allSettled(
+        index < this.sectionCount ? [this.readSectionRange(index, BATCH_SECTION_COUNT)] : [],
+      );
+
+    let nextBatch = prefetchBatch(firstIndex);
+    for (let batchStart = firstIndex; ; batchStart += BATCH_SECTION_COUNT) {
+      const [batch] = await nextBatch;
+      if (!batch) return;
+      if (batch.status === 'rejected') throw batch.reason;
+      const batchEnd = Math.min(batchStart + BATCH_SECTION_COUNT, this.sectionCount);
+      nextBatch = prefetchBatch(batchEnd);
+      for (let index = batchStart; index < batchEnd; index += 1) {
+        yield this.cutSection(index, batch.value.subarray((index - batchStart) * SECTION_BYTES));
       }
     }
   }
@@ -79,11 +86,17 @@ export class TxtSections implements EncodedSections {
         baseOffset,
         boundary,
         text: decodeText(bytes, this.encoding, index === 0),
+        previousLine: boundary === 'line' ? this.decodeLastLine(rangeBytes.subarray(0, byteOffset)) : '',
         blocks: [],
         spans: [],
         startProgress: baseOffset / fileSize,
         endProgress: (baseOffset + bytes.length) / fileSize,
       }),
     };
+  }
+
+  /** `bytes` ends with a line end. */
+  private decodeLastLine(bytes: Uint8Array): string {
+    return decodeText(bytes.subarray(-PREVIOUS_LINE_BYTES), this.encoding).split('\n').at(-2) ?? '';
   }
 }

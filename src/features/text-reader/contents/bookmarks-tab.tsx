@@ -1,0 +1,50 @@
+import { useCallback } from 'react';
+
+import type { TextPosition } from '../../../core/text/positions';
+import { addBookmark, removeBookmarks } from '../../../library/bookmarks/bookmarks';
+import { resolveStoredPosition } from '../../../library/reading/book-document';
+import { useServices } from '../../../library/services-context';
+import { listBookmarks } from '../../../store/queries/bookmarks';
+import type { Bookmark } from '../../../store/schema/bookmarks';
+import { BookmarkList } from '../../../ui/contents/bookmark-list';
+import { LoadState } from '../../../ui/contents/load-state';
+import { useAsyncValue } from '../../../ui/hooks/use-async-value';
+import { useToast } from '../../../ui/overlays/toast-context';
+import { commonStrings } from '../../../ui/strings/common';
+import { contentsStrings } from '../../../ui/strings/contents';
+import { formatPercent } from '../../../ui/strings/format';
+import { useStrings } from '../../../ui/strings/language-context';
+import { useSession } from '../session/session-context';
+
+export function BookmarksTab({ onJump }: { onJump: (target: Promise<TextPosition>) => void }) {
+  const services = useServices();
+  const { bookId, store } = useSession();
+  const { showToast, showError, hideToast } = useToast();
+  const strings = useStrings(contentsStrings);
+  const common = useStrings(commonStrings);
+  const loadBookmarks = useCallback(() => listBookmarks(services.database.orm, bookId), [services, bookId]);
+  const { value: bookmarks, error } = useAsyncValue(
+    loadBookmarks,
+    services.events.bookmarksChanged.subscribe,
+  );
+
+  async function removeWithUndo(bookmark: Bookmark) {
+    await removeBookmarks(services, bookId, [bookmark.id]);
+    const restoreBookmark = () => addBookmark(services, bookmark).then(hideToast, showError);
+    showToast({
+      kind: 'info',
+      title: strings.bookmarkRemoved,
+      action: { label: common.undo, onPress: restoreBookmark },
+    });
+  }
+
+  if (!bookmarks) return <LoadState error={error} />;
+  return (
+    <BookmarkList
+      bookmarks={bookmarks}
+      getPositionLabel={({ progress }) => formatPercent(progress)}
+      onSelect={(bookmark) => onJump(resolveStoredPosition(store.getState(), bookmark))}
+      onRemove={(bookmark) => removeWithUndo(bookmark).catch(showError)}
+    />
+  );
+}

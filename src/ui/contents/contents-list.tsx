@@ -1,0 +1,110 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createSearchKey } from '../../core/natural-order';
+import { findNumberingIssues, type NumberedEntry } from '../../core/text/chapters/numbering-issues';
+import { TextField } from '../controls/text-field';
+import { EmptyState } from '../screen/empty-state';
+import { contentsStrings } from '../strings/contents';
+import { useStrings } from '../strings/language-context';
+import { SPACING } from '../theme/tokens';
+import { ContentsRow } from './contents-row';
+import { formatIssueNumbers, NumberingNotice } from './numbering-notice';
+
+/** The number of rows that stay visible above the one that the list scrolls to. */
+const CONTEXT_ROW_COUNT = 2;
+
+interface ContentsListProps<Entry extends NumberedEntry> {
+  /** Must be memoized. */
+  entries: readonly Entry[];
+  /** The entry that the list opens at, or -1. */
+  currentIndex: number;
+  getPositionLabel: (entry: Entry) => string;
+  onSelect: (entry: Entry) => void;
+}
+
+/** A filterable list of chapters or episodes that points out missing and repeated numbers. */
+export function ContentsList<Entry extends NumberedEntry>(props: ContentsListProps<Entry>) {
+  const { entries, currentIndex, getPositionLabel, onSelect } = props;
+  const strings = useStrings(contentsStrings);
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  const [filterText, setFilterText] = useState('');
+  const filterKey = useDeferredValue(createFilterKey(filterText));
+  const isFiltered = filterKey !== '';
+
+  const titleKeys = useMemo(
+    () => (isFiltered ? entries.map(({ title }) => createFilterKey(title)) : []),
+    [entries, isFiltered],
+  );
+  const visibleEntries = useMemo(
+    () => (filterKey === '' ? entries : entries.filter((_, index) => titleKeys[index]?.includes(filterKey))),
+    [entries, titleKeys, filterKey],
+  );
+  const issues = useMemo(() => findNumberingIssues(entries), [entries]);
+  const issueByEntry = useMemo(
+    () => new Map(issues.map((issue) => [entries[issue.entryIndex], issue])),
+    [entries, issues],
+  );
+
+  function renderEntry({ item: entry }: { item: Entry }) {
+    const issue = issueByEntry.get(entry);
+    return (
+      <ContentsRow
+        title={entry.title}
+        depth={entry.depth}
+        positionLabel={getPositionLabel(entry)}
+        warning={issue && strings.numberingIssues[issue.kind](formatIssueNumbers(issue))}
+        isCurrent={entry === entries[currentIndex]}
+        onPress={() => onSelect(entry)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.filter}>
+        <TextField
+          icon={Search}
+          label={strings.filter}
+          value={filterText}
+          onChangeText={setFilterText}
+          returnKeyType="search"
+        />
+      </View>
+      {issues.length > 0 && !isFiltered && (
+        <NumberingNotice
+          issues={issues}
+          onShowEntry={(index) => listRef.current?.scrollToIndex({ index: getTopRowIndex(index) })}
+        />
+      )}
+      {visibleEntries.length === 0 ? (
+        <EmptyState title={strings.noFilterMatches} message={strings.noFilterMatchesHint} />
+      ) : (
+        <FlashList
+          // A new list for each filter starts at its first match, and at the current entry once it is cleared.
+          key={filterKey}
+          ref={listRef}
+          data={visibleEntries}
+          renderItem={renderEntry}
+          initialScrollIndex={isFiltered ? 0 : getTopRowIndex(currentIndex)}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </>
+  );
+}
+
+/** Ignores spaces, so that "제3장" finds "제 3 장". */
+function createFilterKey(text: string): string {
+  return createSearchKey(text).replaceAll(' ', '');
+}
+
+function getTopRowIndex(entryIndex: number): number {
+  return Math.max(entryIndex - CONTEXT_ROW_COUNT, 0);
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,79 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useRef } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import type { NumberingIssue } from '../../core/text/chapters/numbering-issues';
+import { AppText } from '../controls/app-text';
+import { Icon } from '../controls/icon';
+import { contentsStrings } from '../strings/contents';
+import { useStrings } from '../strings/language-context';
+import { useTheme } from '../theme/theme-context';
+import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+
+const LISTED_ISSUE_COUNT = 3;
+
+interface NumberingNoticeProps {
+  issues: readonly NumberingIssue[];
+  onShowEntry: (entryIndex: number) => void;
+}
+
+/** Sums up the missing and repeated numbers. Each press shows the next one. */
+export function NumberingNotice({ issues, onShowEntry }: NumberingNoticeProps) {
+  const theme = useTheme();
+  const strings = useStrings(contentsStrings);
+  const pressCount = useRef(0);
+
+  const summary = (['missing', 'repeated'] as const)
+    .flatMap((kind) => {
+      const ranges = issues.filter((issue) => issue.kind === kind).map(formatIssueNumbers);
+      const listedRanges = ranges.slice(0, LISTED_ISSUE_COUNT).join(', ');
+      const unlistedCount = ranges.length - LISTED_ISSUE_COUNT;
+      const numbers = unlistedCount > 0 ? strings.andMore(listedRanges, unlistedCount) : listedRanges;
+      return ranges.length > 0 ? strings.numberingIssues[kind](numbers) : [];
+    })
+    .join(' · ');
+
+  function showNextIssue() {
+    const issue = issues[pressCount.current % issues.length];
+    pressCount.current += 1;
+    if (issue) onShowEntry(issue.entryIndex);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={summary}
+      accessibilityHint={strings.showNextIssue}
+      onPress={showNextIssue}
+      style={({ pressed }) => [
+        styles.notice,
+        { borderColor: theme.border },
+        pressed && { backgroundColor: theme.fill },
+      ]}
+    >
+      <Icon glyph={TriangleAlert} color="danger" size={18} />
+      <AppText variant="label" style={styles.summary}>
+        {summary}
+      </AppText>
+      <Icon glyph={ChevronDown} color="muted" size={18} />
+    </Pressable>
+  );
+}
+
+export function formatIssueNumbers({ firstNumber, lastNumber }: NumberingIssue): string {
+  return firstNumber === lastNumber ? String(firstNumber) : `${firstNumber}–${lastNumber}`;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  summary: { flex: 1 },
+});
