@@ -25,6 +25,7 @@ export interface BlockStyle {
 }
 
 const HEADING_SCALES = [1.4, 1.25, 1.15, 1.05];
+const MAX_CENTERED_HEADING_LEVEL = 3;
 const MAX_HEADING_LINE_SPACING = 1.5;
 const MAX_INSET_FRACTION = 0.35;
 const HANGUL_PATTERN = /[가-힣]/;
@@ -41,7 +42,8 @@ export function getBlockStyle(paragraph: Paragraph, metrics: LayoutMetrics): Blo
   const insetLeft = Math.round(
     Math.min((format.indentLevel ?? 0) * metrics.size, metrics.width * MAX_INSET_FRACTION),
   );
-  const isCentered = (isHeading && paragraph.startsPage) || format.kind === 'caption';
+  const isCentered =
+    (isHeading && (format.headingLevel ?? 1) <= MAX_CENTERED_HEADING_LEVEL) || format.kind === 'caption';
   return {
     insetLeft,
     indentText: getIndentText(paragraph, metrics),
@@ -57,6 +59,11 @@ export function getBlockStyle(paragraph: Paragraph, metrics: LayoutMetrics): Blo
       wordBreak: HANGUL_PATTERN.test(paragraph.text) ? 'keep-all' : 'normal',
     },
   };
+}
+
+/** Whether `paragraph` is the first line of its block, as opposed to a continuation of it. */
+export function startsBlock({ breakBefore }: Paragraph): boolean {
+  return breakBefore !== 'none' && breakBefore !== 'line';
 }
 
 export function getBoldWeight(weight: number): FontWeight {
@@ -86,7 +93,7 @@ function getTextFormat({ format }: Paragraph): TextBlockFormat {
 
 function getIndentText(paragraph: Paragraph, metrics: LayoutMetrics): string {
   const { kind, alignment, marker } = getTextFormat(paragraph);
-  if (paragraph.breakBefore === 'none' || paragraph.breakBefore === 'line') return '';
+  if (!startsBlock(paragraph)) return '';
   if (marker) return `${marker}${NO_BREAK_SPACE}`;
   return metrics.indentFirstLine && kind === 'body' && !alignment ? EM_SPACE : '';
 }

@@ -12,6 +12,7 @@ import { readTextSample } from '../../core/formats/epub/text-sample';
 import type { ZipEntry } from '../../core/formats/zip/zip-directory';
 import { formatTextLocator } from '../../core/locator';
 import type { ByteSource } from '../../core/ports/files';
+import type { PlatformPorts } from '../../core/ports/platform';
 import { detectLanguage } from '../../core/text/language';
 import type { TextSource } from '../../core/text/text-source';
 import type { LibraryContext } from '../context';
@@ -59,7 +60,7 @@ export async function analyzeEpubBook(
 }
 
 export async function openEpubSource(
-  { platform }: LibraryContext,
+  platform: PlatformPorts,
   bookId: string,
   file: ByteSource,
 ): Promise<TextSource> {

@@ -11,6 +11,6 @@ export async function openTextSource(
   book: Book,
   file: ByteSource,
 ): Promise<TextSource> {
-  if (book.format === 'epub') return openEpubSource(context, book.id, file);
+  if (book.format === 'epub') return openEpubSource(context.platform, book.id, file);
   return createTxtSource(file, book.encoding ?? 'utf-8');
 }

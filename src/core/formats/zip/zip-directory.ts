@@ -32,6 +32,8 @@ export interface ZipEntry {
 /** Larger than the largest central header, which has three variable-length fields of up to 64 KiB. */
 const DIRECTORY_CHUNK_BYTES = 256 * 1024;
 const ZIP64_FIELD_ORDER = ['uncompressedSize', 'compressedSize', 'headerOffset'] as const;
+/** The CP949 bytes of syllables such as 화, 회 and 호 are also valid UTF-8, for these rare Latin letters. */
+const MISREAD_HANGUL_PATTERN = /[\u01E1-\u01FF\u0221-\u023F]/;
 
 const utf8Decoder = new TextDecoder('utf-8');
 // The WHATWG encoding named 'euc-kr' is CP949.
@@ -87,14 +89,15 @@ function parseCentralHeaders(chunk: Uint8Array): { headers: ZipEntry[]; parsedBy
     const headerEnd = commentStart + view.getUint16(offset + 32, true);
     if (headerEnd > chunk.length) break;
 
+    const flags = view.getUint16(offset + 8, true);
     const entry: ZipEntry = {
-      name: decodeEntryName(chunk.subarray(nameStart, extraStart)),
+      name: decodeEntryName(chunk.subarray(nameStart, extraStart), (flags & FLAGS.utf8Name) !== 0),
       headerOffset: view.getUint32(offset + 42, true),
       compressedSize: view.getUint32(offset + 20, true),
       uncompressedSize: view.getUint32(offset + 24, true),
       compressionMethod: view.getUint16(offset + 10, true),
       crc32: view.getUint32(offset + 16, true),
-      isEncrypted: (view.getUint16(offset + 8, true) & FLAGS.encrypted) !== 0,
+      isEncrypted: (flags & FLAGS.encrypted) !== 0,
     };
     applyZip64Field(entry, view, extraStart, commentStart);
     headers.push(entry);
@@ -103,10 +106,11 @@ function parseCentralHeaders(chunk: Uint8Array): { headers: ZipEntry[]; parsedBy
   return { headers, parsedBytes: offset };
 }
 
-/** The UTF-8 flag is ignored: macOS omits it from UTF-8 names, and Korean Windows writes CP949. */
-function decodeEntryName(bytes: Uint8Array): string {
+/** A name without the UTF-8 flag is still UTF-8 if macOS wrote it, and CP949 if Korean Windows did. */
+function decodeEntryName(bytes: Uint8Array, hasUtf8Flag: boolean): string {
   const utf8Name = utf8Decoder.decode(bytes);
-  const name = utf8Name.includes('\uFFFD') ? cp949Decoder.decode(bytes) : utf8Name;
+  const isCp949 = utf8Name.includes('\uFFFD') || (!hasUtf8Flag && MISREAD_HANGUL_PATTERN.test(utf8Name));
+  const name = isCp949 ? cp949Decoder.decode(bytes) : utf8Name;
   return name.replaceAll('\\', '/').normalize('NFC');
 }
 

@@ -1,7 +1,26 @@
-import type { LayoutMetrics } from '../../../core/layout/block-style';
-import type { Fragment } from '../../../core/layout/page';
-import { TextFragment } from '../content/text-fragment';
+import { match } from 'ts-pattern';
 
-export function BlockFragment({ fragment, metrics }: { fragment: Fragment; metrics: LayoutMetrics }) {
-  return <TextFragment fragment={fragment} metrics={metrics} />;
+import { TextFragment } from '../content/text-fragment';
+import { CodeBackground, QuoteBar, RowDivider, Rule } from './decorations';
+import type { FragmentProps } from './fragment-props';
+import { ImageFragment } from './image-fragment';
+
+export function BlockFragment(props: FragmentProps) {
+  const { format } = props.fragment.block.paragraph;
+  if (format.kind === 'rule') return <Rule {...props} />;
+  if (format.kind === 'image') {
+    return <ImageFragment {...props} resourcePath={format.resourcePath} description={format.description} />;
+  }
+  const decoration = match(format.kind)
+    .with('quote', () => <QuoteBar {...props} />)
+    .with('table-row', () => <RowDivider {...props} />)
+    .with('preformatted', () => <CodeBackground {...props} />)
+    .with('body', 'heading', 'list-item', 'verse', 'caption', () => null)
+    .exhaustive();
+  return (
+    <>
+      {decoration}
+      <TextFragment {...props} />
+    </>
+  );
 }
