@@ -1,4 +1,4 @@
-import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
+import { Gesture, State, type PinchGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import {
@@ -23,9 +23,9 @@ export function usePinchGesture({ transform, layout, onSettle }: PinchOptions): 
   const previousFocalPoint = useSharedValue<Point | null>(null);
 
   return Gesture.Pinch()
-    .onTouchesDown((event, stateManager) => {
+    .onTouchesMove((event, stateManager) => {
       // A scroll view among the children would take the touches before the pinch reached its own threshold.
-      if (event.numberOfTouches === 2) stateManager.activate();
+      if (event.numberOfTouches === 2 && event.state !== State.ACTIVE) stateManager.activate();
     })
     .onChange((event) => {
       // When one finger lifts, the focal point jumps to the other.
