@@ -36,9 +36,9 @@ export function usePanScroll(
   maxOffset: number,
 ): void {
   useAnimatedReaction(
-    () => panDistance?.get() ?? 0,
+    () => panDistance?.get() ?? null,
     (distance, previousDistance) => {
-      if (previousDistance === null || distance === previousDistance) return;
+      if (distance === null || previousDistance === null || distance === previousDistance) return;
       scrollOffset.set(Math.min(Math.max(scrollOffset.get() + distance - previousDistance, 0), maxOffset));
       scrollTo(scrollViewRef, 0, scrollOffset.get(), false);
     },
