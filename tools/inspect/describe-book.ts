@@ -1,7 +1,3 @@
-import { once } from 'node:events';
-
-import { asc, eq } from 'drizzle-orm';
-
 import { iterateSentences } from '../../src/core/speech/sentences';
 import { OBJECT_PLACEHOLDER } from '../../src/core/text/formatting';
 import { iterateParagraphsForward } from '../../src/core/text/paragraph-iteration';
@@ -10,9 +6,9 @@ import type { TextDocument } from '../../src/core/text/text-document';
 import { withTextDocument } from '../../src/library/reading/book-document';
 import type { Services } from '../../src/library/services';
 import { getBook } from '../../src/store/queries/books';
+import { listChapters } from '../../src/store/queries/chapters';
 import { listComicImagePaths } from '../../src/store/queries/comic-pages';
 import type { Book } from '../../src/store/schema/books';
-import { chapters } from '../../src/store/schema/chapters';
 
 const SENTENCE_COUNT = 50;
 
@@ -27,15 +23,10 @@ export async function describeBook(services: Services, bookId: string, includesT
 }
 
 async function describeTextBook(services: Services, book: Book, includesText: boolean) {
-  services.chapterScanner.startScan(book.id);
-  await once(process, 'beforeExit');
-  const rows = await services.database.orm
-    .select()
-    .from(chapters)
-    .where(eq(chapters.bookId, book.id))
-    .orderBy(asc(chapters.index));
+  await services.chapterScanner.completeScan(book.id);
+  const chapters = await listChapters(services.database.orm, book.id);
   const content = includesText ? await withTextDocument(services, book, describeText) : {};
-  return { chapters: rows.map((chapter) => chapter.title), ...content };
+  return { chapters: chapters.map((chapter) => chapter.title), ...content };
 }
 
 async function describeText(document: TextDocument) {

@@ -1,13 +1,17 @@
-import { useCallback, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
+import { restrictFilter } from '../../library/collection/overview';
 import { useServices } from '../../library/services-context';
-import { books } from '../../store/schema/books';
-import { AppText } from '../../ui/controls/app-text';
-import { Button } from '../../ui/controls/button';
-import { useAsyncValue } from '../../ui/hooks/use-async-value';
-import { getReaderRouteName, type ScreenProps } from '../../ui/routes';
+import { NO_FILTER } from '../../store/queries/book-list';
+import type { ScreenProps } from '../../ui/routes';
+import { ErrorScreen } from '../../ui/screen/error-screen';
+import { LoadingView } from '../../ui/screen/loading-view';
 import { Screen } from '../../ui/screen/screen';
+import { commonStrings } from '../../ui/strings/common';
+import { useStrings } from '../../ui/strings/language-context';
+import { LibraryContent } from './library-content';
+import { useLibraryData } from './list/use-library-data';
+import { useSelection } from './list/use-selection';
 
 interface LibraryScreenProps extends ScreenProps<'Library'> {
   /** Docked below the list. */
@@ -15,29 +19,35 @@ interface LibraryScreenProps extends ScreenProps<'Library'> {
   onExport: (bookId: string) => void;
 }
 
-export function LibraryScreen({ navigation, miniPlayer }: LibraryScreenProps) {
-  const { database, events, platform, importQueue } = useServices();
-  const loadBooks = useCallback(() => database.orm.select().from(books).all(), [database]);
-  const { value = [] } = useAsyncValue(loadBooks, events.booksChanged.subscribe);
+export function LibraryScreen({ miniPlayer, onExport }: LibraryScreenProps) {
+  const { events } = useServices();
+  const strings = useStrings(commonStrings);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { page, overview, error, loadMoreBooks } = useLibraryData(filter);
+  const selection = useSelection();
 
-  async function importFiles() {
-    await importQueue.importFiles(await platform.filePicker.pickFiles('books'));
-  }
+  if (error)
+    return <ErrorScreen title={strings.appFailed} error={error} onRetry={events.booksChanged.emit} />;
+
+  const validFilter = overview ? restrictFilter(filter, overview) : filter;
+  if (validFilter !== filter) setFilter(validFilter);
 
   return (
     <Screen>
-      <Button label="Import" onPress={importFiles} />
-      <Button label="Settings" variant="plain" onPress={() => navigation.navigate('Settings')} />
-      {value.map((book) => (
-        <Pressable
-          key={book.id}
-          testID="book-card"
-          onPress={() => navigation.navigate(getReaderRouteName(book.format), { bookId: book.id })}
-        >
-          <AppText>{book.title}</AppText>
-        </Pressable>
-      ))}
-      {miniPlayer}
+      {page && overview ? (
+        <LibraryContent
+          {...page}
+          {...selection}
+          overview={overview}
+          filter={filter}
+          onChangeFilter={setFilter}
+          onEndReached={loadMoreBooks}
+          onExport={onExport}
+        />
+      ) : (
+        <LoadingView />
+      )}
+      {selection.selectedBooks === null && miniPlayer}
     </Screen>
   );
 }

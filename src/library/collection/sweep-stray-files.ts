@@ -10,10 +10,8 @@ import { BOOK_FILE_PREFIX, STAGING_DIRECTORY } from './book-paths';
 /** One sweep looks inside this many book directories. A larger library is covered over several launches. */
 const MAX_INSPECTED_BOOK_COUNT = 64;
 
-type SweepContext = LibraryContext & { writtenRoots: ReadonlySet<string> };
-
 /** Deletes the files that an interrupted task of an earlier launch left behind. */
-export async function sweepStrayFiles(context: SweepContext): Promise<void> {
+export async function sweepStrayFiles(context: LibraryContext): Promise<void> {
   const { documents, cache, clock } = context.platform;
   const checkpoint = createCheckpoint(clock);
   const { bookIds, fontPaths } = await listFileOwners(context.database.orm);
@@ -43,7 +41,7 @@ export async function sweepStrayFiles(context: SweepContext): Promise<void> {
 
 /** Deletes partial files, and book files that the book's record does not point to. */
 async function sweepBookDirectory(
-  context: SweepContext,
+  context: LibraryContext,
   bookId: string,
   checkpoint: Checkpoint,
 ): Promise<void> {

@@ -10,6 +10,7 @@ import { LIMITS } from '../../core/limits';
 import type { LibraryContext } from '../context';
 import type { AnalysisOptions, BookAnalysis } from '../formats/book-analysis';
 import { analyzeComicArchive } from '../formats/comic-book';
+import { analyzeEpubBook, isEpubArchive } from '../formats/epub-book';
 import { analyzeTxtBook } from '../formats/txt-book';
 import type { ItemContent } from './import-item';
 
@@ -67,7 +68,9 @@ async function detectArchive(
     throw new AppError('nesting-too-deep', `"${fileName}" is inside ${depth} archives`);
   }
   if (isBackupArchive(entries)) throw new AppError('backup-imported-as-book', `"${fileName}" is a backup`);
-  //EPUB
+  if (isEpubArchive(entries)) {
+    return { kind: 'book', analyzeBook: (options) => analyzeEpubBook(context, source, entries, options) };
+  }
   if (entries.some((entry) => DOCUMENT_ENTRY_NAMES.includes(entry.name))) {
     throw new AppError('unsupported-format', `"${fileName}" is a document of another application`);
   }

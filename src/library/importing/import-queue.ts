@@ -4,7 +4,7 @@ import { createSerialQueue } from '../../core/async/serial-queue';
 import type { ExternalFile } from '../../core/ports/files';
 import type { ChapterScanner } from '../chapters/chapter-scanner';
 import type { LibraryContext } from '../context';
-import { TextSessionRegistry } from '../reading/text-session-registry';
+import type { TextSessionRegistry } from '../reading/text-session-registry';
 import type { ImportContext } from './import-context';
 import type { ImportListener } from './import-listener';
 import type { ImportReport } from './import-report';
@@ -28,11 +28,7 @@ export class ImportQueue {
   private listener = SILENT_LISTENER;
   private abortController: AbortController | null = null;
 
-  constructor(
-    context: LibraryContext,
-    chapterScanner: ChapterScanner,
-    textSessions = new TextSessionRegistry(context, chapterScanner),
-  ) {
+  constructor(context: LibraryContext, chapterScanner: ChapterScanner, textSessions: TextSessionRegistry) {
     this.context = { ...context, chapterScanner, textSessions };
   }
 

@@ -4,15 +4,14 @@ import { splitIntoBatches } from '../batches';
 import type { Orm } from '../database';
 import { bookmarks, type Bookmark } from '../schema/bookmarks';
 import { books } from '../schema/books';
-import { chapters, chapterScans } from '../schema/chapters';
 import { comicPages } from '../schema/comic-pages';
 import { pageEdits, type PageEdit } from '../schema/page-edits';
+import { deleteChapterScan } from './chapters';
 
 /** Deletes the records that an analysis or a scan of the book's file can rebuild. */
 export async function deleteDerivedRecords(orm: Orm, bookId: string): Promise<void> {
-  for (const table of [chapters, chapterScans, comicPages]) {
-    await orm.delete(table).where(eq(table.bookId, bookId));
-  }
+  await deleteChapterScan(orm, bookId);
+  await orm.delete(comicPages).where(eq(comicPages.bookId, bookId));
 }
 
 export async function moveBookmark(orm: Orm, { id, locator, progress, encoding }: Bookmark): Promise<void> {
