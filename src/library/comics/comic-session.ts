@@ -46,6 +46,7 @@ export class ComicSession {
   private readonly enqueue = createSerialQueue();
   private readonly writeLatestPosition = createCoalescingRunner(() => this.writePosition());
   private readonly abortController = new AbortController();
+  private lastSave: Promise<void> = Promise.resolve();
   private saveTimerId: ReturnType<typeof setTimeout> | undefined;
 
   private constructor(
@@ -118,7 +119,7 @@ export class ComicSession {
   setEndInView(isAtEnd: boolean): void {
     if (isAtEnd === this.store.getState().isAtEnd) return;
     this.store.setState({ isAtEnd });
-    void this.savePosition();
+    this.savePosition();
   }
 
   async setReadingMode(readingMode: ComicReadingMode): Promise<void> {
@@ -137,12 +138,13 @@ export class ComicSession {
   async close(): Promise<void> {
     this.abortController.abort();
     this.archive.close();
-    if (this.saveTimerId !== undefined) await this.savePosition();
+    if (this.saveTimerId !== undefined) this.savePosition();
+    await this.lastSave;
   }
 
   private async commitMove(target: ComicPosition): Promise<void> {
     this.store.setState({ ...(await resolvePosition(this.pages, target)), hasMovedSinceJump: true });
-    void this.savePosition();
+    this.savePosition();
   }
 
   private async commitJump(target: ComicPosition, returnPosition: ComicPosition | null): Promise<void> {
@@ -150,7 +152,7 @@ export class ComicSession {
     this.preloadPosition(resolved);
     const jumpCount = this.store.getState().jumpCount + 1;
     this.store.setState({ ...resolved, jumpCount, returnPosition, hasMovedSinceJump: false });
-    void this.savePosition();
+    this.savePosition();
   }
 
   /** Requests the image in view before a view requests its neighbours. */
@@ -158,10 +160,10 @@ export class ComicSession {
     this.images.preloadTile({ page, tileIndex: getTileIndexAt(page, position.offsetY) });
   }
 
-  private savePosition(): Promise<void> {
+  private savePosition(): void {
     clearTimeout(this.saveTimerId);
     this.saveTimerId = undefined;
-    return this.writeLatestPosition().catch(this.services.events.backgroundTaskFailed.emit);
+    this.lastSave = this.writeLatestPosition().catch(this.services.events.backgroundTaskFailed.emit);
   }
 
   private writePosition(): Promise<void> {
