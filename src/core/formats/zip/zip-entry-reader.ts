@@ -1,10 +1,10 @@
 import { buf as updateCrc32 } from 'crc-32';
-import { Inflate } from 'fflate';
 
 import type { Checkpoint } from '../../async/checkpoint';
 import { AppError } from '../../errors';
 import type { ByteSource } from '../../ports/files';
 import { concatBytes } from './concat-bytes';
+import { createOneShotInflater, createStreamingInflater, type Inflater } from './inflaters';
 import type { ZipEntry } from './zip-directory';
 import { COMPRESSION_METHODS, createDataView, RECORD_BYTES, SIGNATURES } from './zip-format';
 
@@ -23,6 +23,12 @@ interface ReadOptions {
   /** An entry whose uncompressed size is larger is rejected with 'unpacked-too-large'. */
   maxBytes: number;
   checkpoint?: Checkpoint;
+}
+
+interface DecompressionOptions {
+  firstReadBytes: number;
+  inflateStepBytes: number;
+  createInflater: (entry: ZipEntry) => Inflater;
 }
 
 /** Throws 'password-protected' or 'unsupported-compression' if `entry` cannot be read. */
@@ -44,9 +50,15 @@ export async function* readEntryChunks(
   if (uncompressedSize > maxBytes) {
     throw new AppError('unpacked-too-large', `size ${uncompressedSize} of "${name}" exceeds ${maxBytes}`);
   }
+  const isSmall = Math.max(uncompressedSize, entry.compressedSize) <= FIRST_READ_BYTES;
+  const chunks = decompressEntry(source, entry, {
+    firstReadBytes: FIRST_READ_BYTES,
+    inflateStepBytes: isSmall ? FIRST_READ_BYTES : INFLATE_STEP_BYTES,
+    createInflater: isSmall ? createOneShotInflater : createStreamingInflater,
+  });
   let byteCount = 0;
   let crc32 = 0;
-  for await (const chunk of decompressEntry(source, entry, FIRST_READ_BYTES, INFLATE_STEP_BYTES)) {
+  for await (const chunk of chunks) {
     byteCount += chunk.length;
     if (byteCount > uncompressedSize) break;
     crc32 = updateCrc32(chunk, crc32);
@@ -79,9 +91,14 @@ export async function readEntryPrefix(
   length: number,
 ): Promise<Uint8Array> {
   const prefixLength = Math.min(length, entry.uncompressedSize);
+  const options = {
+    firstReadBytes: prefixLength,
+    inflateStepBytes: PREFIX_INFLATE_STEP_BYTES,
+    createInflater: createStreamingInflater,
+  };
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  for await (const chunk of decompressEntry(source, entry, prefixLength, PREFIX_INFLATE_STEP_BYTES)) {
+  for await (const chunk of decompressEntry(source, entry, options)) {
     chunks.push(chunk);
     byteCount += chunk.length;
     if (byteCount >= prefixLength) break;
@@ -92,8 +109,7 @@ export async function readEntryPrefix(
 async function* decompressEntry(
   source: ByteSource,
   entry: ZipEntry,
-  firstReadBytes: number,
-  inflateStepBytes: number,
+  { firstReadBytes, inflateStepBytes, createInflater }: DecompressionOptions,
 ): AsyncGenerator<Uint8Array> {
   assertEntryReadable(entry);
   const inflate = entry.compressionMethod === COMPRESSION_METHODS.deflate ? createInflater(entry) : null;
@@ -104,20 +120,6 @@ async function* decompressEntry(
       yield inflate ? inflate(input) : input;
     }
   }
-}
-
-/** Creates a function that takes the next bytes of a deflate stream and returns the output they complete. */
-function createInflater(entry: ZipEntry): (input: Uint8Array) => Uint8Array {
-  const outputChunks: Uint8Array[] = [];
-  const stream = new Inflate((chunk) => outputChunks.push(chunk));
-  return (input) => {
-    try {
-      stream.push(input);
-    } catch (error) {
-      throw new AppError('corrupt-file', `invalid deflate data in entry "${entry.name}"`, { cause: error });
-    }
-    return concatBytes(outputChunks.splice(0));
-  };
 }
 
 async function* readCompressedData(

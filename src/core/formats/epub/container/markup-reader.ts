@@ -22,8 +22,13 @@ export interface MarkupElement {
 }
 
 /** HTML mode tolerates unclosed tags and HTML entities; the options add the XML syntax that EPUBs use. */
-export function createMarkupParser(handler: Partial<Handler>): Parser {
-  return new Parser(handler, { recognizeSelfClosing: true, recognizeCDATA: true });
+export function createMarkupParser(handler: Partial<Handler>, decodeEntities = true): Parser {
+  return new Parser(handler, {
+    recognizeSelfClosing: true,
+    recognizeCDATA: true,
+    decodeEntities,
+    detachStrings: false,
+  });
 }
 
 export function getLocalName(qualifiedName: string): string {

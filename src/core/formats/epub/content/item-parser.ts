@@ -1,3 +1,5 @@
+import type { Parser } from 'htmlparser2';
+
 import { LIMITS } from '../../../limits';
 import type { ByteSource } from '../../../ports/files';
 import { isSvgPath } from '../container/hrefs';
@@ -21,14 +23,16 @@ export async function* parseItemSections(
 ): AsyncGenerator<ItemSection, void> {
   const buffer = new SectionBuffer();
   if (!isImage) {
-    const parser = createMarkupParser(new ContentHandler(entry.name, buffer, findStyleSheet));
-    let isFirst = true;
+    let parser: Parser | null = null;
     for await (const { markup, isLast } of readMarkupChunks(source, entry, LIMITS.markupEntryBytes)) {
+      const isFirst = parser === null;
+      // Without entities to look for, the parser skips text with the native `indexOf`.
+      const mayHaveEntities = !isLast || markup.includes('&');
+      parser ??= createMarkupParser(new ContentHandler(entry.name, buffer, findStyleSheet), mayHaveEntities);
       parser.write(isFirst ? closeHeadElements(markup) : markup);
-      isFirst = false;
       if (!isLast) yield buffer.takeSection();
     }
-    parser.end();
+    parser?.end();
   }
   if (isImage || (buffer.isItemEmpty() && isSvgPath(entry.name))) {
     new TextFlow(buffer).appendObject({ kind: 'image', resourcePath: entry.name, description: '' });

@@ -9,7 +9,8 @@ import type { SectionBuffer } from './section-buffer';
 const CELL_SEPARATOR = ' | ';
 const TAB_REPLACEMENT = '    ';
 const MAX_BLANK_LINE_COUNT = 2;
-const SOFT_HYPHEN = '\u00AD';
+/** A soft hyphen would hide its word from search, and `trim` would turn U+FEFF into a space. */
+const RESERVED_CHARACTERS = ['\u00AD', '\uFEFF', OBJECT_PLACEHOLDER];
 /** Matches every run of HTML white space but a single space. */
 const COLLAPSIBLE_WHITESPACE_PATTERN = /[ \t\n\r]{2,}|[\t\n\r]/g;
 
@@ -28,6 +29,8 @@ export class TextFlow {
   constructor(private readonly buffer: SectionBuffer) {}
 
   appendText(rawText: string, blockFormat: TextBlockFormat, inlineFormat: InlineFormat | null): void {
+    // Half of all text nodes are the line feed between two blocks.
+    if (rawText === '\n' && !this.buffer.hasOpenBlock()) return;
     const text = removeReservedCharacters(rawText);
     const trimmedText = text.trim();
     if (trimmedText === '') {
@@ -128,9 +131,12 @@ export class TextFlow {
   }
 }
 
-/** Soft hyphens would hide words from search, and U+FEFF counts as white space for `trim`. */
 function removeReservedCharacters(text: string): string {
-  return text.replaceAll(SOFT_HYPHEN, '').replaceAll('\uFEFF', '').replaceAll(OBJECT_PLACEHOLDER, '');
+  let result = text;
+  for (const character of RESERVED_CHARACTERS) {
+    if (result.includes(character)) result = result.replaceAll(character, '');
+  }
+  return result;
 }
 
 /** Most text needs no change, and on Hermes `includes` is much faster than a regular expression. */
