@@ -54,13 +54,16 @@ export interface TextResources {
   resolveLink(link: TextLink): Promise<OffsetRange | null>;
 }
 
+export interface EncodedSection extends Omit<SourceSection, keyof FormattedText | 'previousLine'> {
+  bytes: Uint8Array;
+  decode(): SourceSection;
+}
+
 /** The undecoded bytes of a book's sections, for tasks that can skip a section without decoding it. */
 export interface EncodedSections {
   encoding: TextEncoding;
   /** Yields consecutive sections from `firstIndex`, using large sequential reads. */
-  readSections(
-    firstIndex: number,
-  ): AsyncIterable<{ index: number; bytes: Uint8Array; decode(): SourceSection }>;
+  readSections(firstIndex: number): AsyncIterable<EncodedSection>;
 }
 
 /** What a file format supplies to the text pipeline. */

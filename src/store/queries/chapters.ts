@@ -25,16 +25,21 @@ export function findChapterScan(orm: Orm, bookId: string): Promise<ChapterScan |
   return orm.select().from(chapterScans).where(eq(chapterScans.bookId, bookId)).get();
 }
 
+export async function insertChapters(
+  orm: Orm,
+  bookId: string,
+  entries: readonly ChapterEntry[],
+  firstIndex = 0,
+): Promise<void> {
+  const rows = entries.map((entry, index) => ({ ...entry, bookId, index: firstIndex + index }));
+  for (const batch of splitIntoBatches(rows)) await orm.insert(chapters).values(batch);
+}
+
 /** Call it in a transaction. */
 export async function saveChapterScanStep(orm: Orm, bookId: string, step: ChapterScanStep): Promise<void> {
   const { firstChapterIndex, scannedSectionCount, resumeState } = step;
   await orm.delete(chapters).where(and(eq(chapters.bookId, bookId), gte(chapters.index, firstChapterIndex)));
-  const rows = step.chapters.map((chapter, index) => ({
-    ...chapter,
-    bookId,
-    index: firstChapterIndex + index,
-  }));
-  for (const batch of splitIntoBatches(rows)) await orm.insert(chapters).values(batch);
+  await insertChapters(orm, bookId, step.chapters, firstChapterIndex);
   await orm
     .insert(chapterScans)
     .values({ bookId, scannedSectionCount, resumeState })

@@ -7,7 +7,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../controls/app-text';
 import { IconButton } from '../controls/icon-button';
 import { SectionHeading } from '../controls/section-heading';
+import { useToast } from '../overlays/toast-context';
 import { EmptyState } from '../screen/empty-state';
+import { commonStrings } from '../strings/common';
 import { contentsStrings } from '../strings/contents';
 import { useStrings } from '../strings/language-context';
 import { useTheme } from '../theme/theme-context';
@@ -22,18 +24,28 @@ interface ListedBookmark {
   createdAt: number;
 }
 
-interface BookmarkActions<Bookmark> {
+interface BookmarkListProps<Bookmark> {
+  bookmarks: readonly Bookmark[];
   getPositionLabel: (bookmark: Bookmark) => string;
   onSelect: (bookmark: Bookmark) => void;
-  onRemove: (bookmark: Bookmark) => void;
+  onRemove: (bookmark: Bookmark) => Promise<void>;
+  /** Undoes `onRemove`. */
+  onRestore: (bookmark: Bookmark) => Promise<void>;
+}
+
+interface BookmarkRowProps {
+  bookmark: ListedBookmark;
+  positionLabel: string;
+  onSelect: () => void;
+  onRemove: () => void;
 }
 
 /** Lists manual bookmarks in the given order, and then the sleep timer's marks, the latest first. */
-export function BookmarkList<Bookmark extends ListedBookmark>(
-  props: BookmarkActions<Bookmark> & { bookmarks: readonly Bookmark[] },
-) {
-  const { bookmarks, ...actions } = props;
+export function BookmarkList<Bookmark extends ListedBookmark>(props: BookmarkListProps<Bookmark>) {
+  const { bookmarks, getPositionLabel, onSelect, onRemove, onRestore } = props;
+  const { showToast, showError, hideToast } = useToast();
   const strings = useStrings(contentsStrings);
+  const common = useStrings(commonStrings);
   const items = useMemo((): (Bookmark | typeof SLEEP_HEADING)[] => {
     const manualBookmarks = bookmarks.filter(({ kind }) => kind === 'manual');
     const sleepMarks = bookmarks
@@ -41,6 +53,12 @@ export function BookmarkList<Bookmark extends ListedBookmark>(
       .sort((left, right) => right.createdAt - left.createdAt);
     return sleepMarks.length > 0 ? [...manualBookmarks, SLEEP_HEADING, ...sleepMarks] : manualBookmarks;
   }, [bookmarks]);
+
+  async function removeWithUndo(bookmark: Bookmark) {
+    await onRemove(bookmark);
+    const undoAction = { label: common.undo, onPress: () => onRestore(bookmark).then(hideToast, showError) };
+    showToast({ kind: 'info', title: strings.bookmarkRemoved, action: undoAction });
+  }
 
   if (items.length === 0) {
     return <EmptyState icon={BookmarkGlyph} title={strings.noBookmarks} message={strings.noBookmarksHint} />;
@@ -55,26 +73,28 @@ export function BookmarkList<Bookmark extends ListedBookmark>(
         item === SLEEP_HEADING ? (
           <SectionHeading title={strings.sleepMarks} />
         ) : (
-          <BookmarkRow bookmark={item} {...actions} />
+          <BookmarkRow
+            bookmark={item}
+            positionLabel={getPositionLabel(item)}
+            onSelect={() => onSelect(item)}
+            onRemove={() => removeWithUndo(item).catch(showError)}
+          />
         )
       }
     />
   );
 }
 
-function BookmarkRow<Bookmark extends ListedBookmark>(
-  props: BookmarkActions<Bookmark> & { bookmark: Bookmark },
-) {
-  const { bookmark, getPositionLabel, onSelect, onRemove } = props;
+function BookmarkRow({ bookmark, positionLabel, onSelect, onRemove }: BookmarkRowProps) {
   const theme = useTheme();
   const strings = useStrings(contentsStrings);
-  const positionAndDate = `${getPositionLabel(bookmark)} · ${strings.formatDate(bookmark.createdAt)}`;
+  const positionAndDate = `${positionLabel} · ${strings.formatDate(bookmark.createdAt)}`;
   return (
     <View style={[styles.row, { borderColor: theme.border }]}>
       <Pressable
         role="button"
         testID="bookmark-entry"
-        onPress={() => onSelect(bookmark)}
+        onPress={() => onSelect()}
         style={({ pressed }) => [styles.texts, pressed && { backgroundColor: theme.fill }]}
       >
         {bookmark.kind === 'sleep' && <AppText isBold>{strings.formatTimeOfDay(bookmark.createdAt)}</AppText>}
@@ -83,12 +103,7 @@ function BookmarkRow<Bookmark extends ListedBookmark>(
           {positionAndDate}
         </AppText>
       </Pressable>
-      <IconButton
-        icon={Trash}
-        color="muted"
-        label={strings.removeBookmark}
-        onPress={() => onRemove(bookmark)}
-      />
+      <IconButton icon={Trash} color="muted" label={strings.removeBookmark} onPress={onRemove} />
     </View>
   );
 }

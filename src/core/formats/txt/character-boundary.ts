@@ -2,9 +2,7 @@ import { match } from 'ts-pattern';
 
 import type { TextEncoding } from '../../book';
 import { isLowSurrogate } from '../../text/characters';
-
-/** Bytes, or 16-bit code units for UTF-16. */
-export type CodeUnits = Uint8Array | Uint16Array;
+import type { CodeUnits } from './code-units';
 
 type MultiByteEncoding = 'cp949' | 'shift_jis' | 'euc-jp' | 'gb18030' | 'big5';
 type ByteRange = readonly [min: number, max: number];

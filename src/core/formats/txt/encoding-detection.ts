@@ -4,7 +4,7 @@ import { analyse } from 'chardet';
 import type { TextEncoding } from '../../book';
 import type { ByteSource } from '../../ports/files';
 import { CARRIAGE_RETURN, countOccurrences, isHangulSyllable, LINE_FEED, SPACE } from '../../text/characters';
-import { decodeText } from './decoding';
+import { decodeText, REPLACEMENT_CHARACTER } from './decoding';
 import { readFileSamples } from './file-samples';
 
 /** chardet makes dozens of passes over its input, so it gets only this many bytes. */
@@ -115,7 +115,7 @@ function extractNonAsciiExcerpt(samples: readonly Uint8Array[]): Uint8Array {
 
 /** Returns the fraction of the non-ASCII characters of `text` that are U+FFFD. */
 function getInvalidRatio(text: string): number {
-  const invalidCount = countOccurrences(text, '\uFFFD');
+  const invalidCount = countOccurrences(text, REPLACEMENT_CHARACTER);
   return invalidCount === 0 ? 0 : invalidCount / countCodeUnits(text, isNonAscii);
 }
 

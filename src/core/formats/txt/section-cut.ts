@@ -1,7 +1,7 @@
 import type { TextEncoding } from '../../book';
 import { CARRIAGE_RETURN, LINE_FEED, SPACE, TAB } from '../../text/characters';
-import { findCharacterBoundary, type CodeUnits } from './character-boundary';
-import { isUtf16 } from './decoding';
+import { findCharacterBoundary } from './character-boundary';
+import { createLineFinder, findCodeUnit, toCodeUnits, type CodeUnits } from './code-units';
 
 // Stored positions depend on these values and on the rule in `findSectionCut`.
 export const SECTION_BYTES = 64 * 1024;
@@ -48,35 +48,8 @@ export function findSectionCut(window: Uint8Array, encoding: TextEncoding): Sect
   return createCut(findCharacterBoundary(units, spaceRangeEnd, encoding), 'inline');
 }
 
-/**
- * Returns a function that gives the index after the first LF, CR or CRLF from `fromIndex`, or Infinity if
- * there is none. Call it with ascending indexes.
- */
-export function createLineFinder(units: CodeUnits): (fromIndex: number) => number {
-  let lineFeedIndex = -1;
-  let carriageReturnIndex = -1;
-  return (fromIndex) => {
-    if (lineFeedIndex < fromIndex) lineFeedIndex = findCodeUnit(units, LINE_FEED, fromIndex);
-    if (carriageReturnIndex < fromIndex)
-      carriageReturnIndex = findCodeUnit(units, CARRIAGE_RETURN, fromIndex);
-    return (carriageReturnIndex + 1 < lineFeedIndex ? carriageReturnIndex : lineFeedIndex) + 1;
-  };
-}
-
-function findCodeUnit(units: CodeUnits, codeUnit: number, fromIndex: number): number {
-  const index = units.indexOf(codeUnit, fromIndex);
-  return index < 0 ? Infinity : index;
-}
-
 function isBlankLine(units: CodeUnits, lineStart: number): boolean {
   let index = lineStart;
   while (units[index] === SPACE || units[index] === TAB) index += 1;
   return units[index] === LINE_FEED || units[index] === CARRIAGE_RETURN;
-}
-
-function toCodeUnits(bytes: Uint8Array, encoding: TextEncoding): CodeUnits {
-  if (!isUtf16(encoding)) return bytes;
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const isLittleEndian = encoding === 'utf-16le';
-  return new Uint16Array(bytes.length >> 1).map((_, index) => view.getUint16(index * 2, isLittleEndian));
 }

@@ -1,21 +1,12 @@
 import type { TextEncoding } from '../../book';
 import { clamp } from '../../math';
 import type { ByteSource } from '../../ports/files';
-import type { EncodedSections, SourceSection } from '../../text/text-source';
+import type { EncodedSection, EncodedSections } from '../../text/text-source';
 import { decodeText } from './decoding';
 import { CUT_WINDOW_BYTES, findSectionCut, SECTION_BYTES } from './section-cut';
 
 const BATCH_SECTION_COUNT = 32;
 const PREVIOUS_LINE_BYTES = 512;
-
-export interface EncodedSection {
-  index: number;
-  /** The file offset of `bytes`. */
-  baseOffset: number;
-  boundary: SourceSection['boundary'];
-  bytes: Uint8Array;
-  decode(): SourceSection;
-}
 
 /** Divides a TXT file into sections that each load with one ranged read. */
 export class TxtSections implements EncodedSections {
@@ -76,23 +67,17 @@ export class TxtSections implements EncodedSections {
     const bytes = rangeBytes.subarray(byteOffset, SECTION_BYTES + findCut(SECTION_BYTES).byteOffset);
     const baseOffset = index * SECTION_BYTES + byteOffset;
     const fileSize = Math.max(this.file.size, 1);
-    return {
-      index,
-      baseOffset,
-      boundary,
-      bytes,
-      decode: () => ({
-        index,
-        baseOffset,
-        boundary,
-        text: decodeText(bytes, this.encoding, index === 0),
-        previousLine: boundary === 'line' ? this.decodeLastLine(rangeBytes.subarray(0, byteOffset)) : '',
-        blocks: [],
-        spans: [],
-        startProgress: baseOffset / fileSize,
-        endProgress: (baseOffset + bytes.length) / fileSize,
-      }),
-    };
+    const startProgress = baseOffset / fileSize;
+    const endProgress = (baseOffset + bytes.length) / fileSize;
+    const extent = { index, baseOffset, boundary, startProgress, endProgress };
+    const decode = () => ({
+      ...extent,
+      text: decodeText(bytes, this.encoding, index === 0),
+      previousLine: boundary === 'line' ? this.decodeLastLine(rangeBytes.subarray(0, byteOffset)) : '',
+      blocks: [],
+      spans: [],
+    });
+    return { ...extent, bytes, decode };
   }
 
   /** `bytes` ends with a line end. */

@@ -1,6 +1,7 @@
 import type { TextEncoding } from '../../book';
 import type { ByteSource } from '../../ports/files';
 import type { TextSource } from '../../text/text-source';
+import { guessChapterOffsets, scanChapters } from './chapter-scan';
 import { TxtSections } from './txt-sections';
 
 export function createTxtSource(file: ByteSource, encoding: TextEncoding): TextSource {
@@ -14,14 +15,7 @@ export function createTxtSource(file: ByteSource, encoding: TextEncoding): TextS
     // A section has no more characters than bytes, so its source offsets lie within its byte range.
     findSectionAtOffset: (sourceOffset) => sections.findSectionAtOffset(sourceOffset),
     findSectionAtProgress: (progress) => sections.findSectionAtOffset(Math.round(progress * file.size)),
-    guessChapterOffsets: () => [],
-    async *scanChapters() {
-      yield {
-        chapters: [],
-        firstChapterIndex: 0,
-        scannedSectionCount: sections.sectionCount,
-        resumeState: null,
-      };
-    },
+    guessChapterOffsets,
+    scanChapters: (resumeState, checkpoint) => scanChapters(sections, resumeState, checkpoint),
   };
 }

@@ -9,34 +9,17 @@ import type { Bookmark } from '../../../store/schema/bookmarks';
 import { BookmarkList } from '../../../ui/contents/bookmark-list';
 import { LoadState } from '../../../ui/contents/load-state';
 import { useAsyncValue } from '../../../ui/hooks/use-async-value';
-import { useToast } from '../../../ui/overlays/toast-context';
-import { commonStrings } from '../../../ui/strings/common';
-import { contentsStrings } from '../../../ui/strings/contents';
 import { formatPercent } from '../../../ui/strings/format';
-import { useStrings } from '../../../ui/strings/language-context';
 import { useSession } from '../session/session-context';
 
 export function BookmarksTab({ onJump }: { onJump: (target: Promise<TextPosition>) => void }) {
   const services = useServices();
   const { bookId, store } = useSession();
-  const { showToast, showError, hideToast } = useToast();
-  const strings = useStrings(contentsStrings);
-  const common = useStrings(commonStrings);
   const loadBookmarks = useCallback(() => listBookmarks(services.database.orm, bookId), [services, bookId]);
   const { value: bookmarks, error } = useAsyncValue(
     loadBookmarks,
     services.events.bookmarksChanged.subscribe,
   );
-
-  async function removeWithUndo(bookmark: Bookmark) {
-    await removeBookmarks(services, bookId, [bookmark.id]);
-    const restoreBookmark = () => addBookmark(services, bookmark).then(hideToast, showError);
-    showToast({
-      kind: 'info',
-      title: strings.bookmarkRemoved,
-      action: { label: common.undo, onPress: restoreBookmark },
-    });
-  }
 
   if (!bookmarks) return <LoadState error={error} />;
   return (
@@ -44,7 +27,8 @@ export function BookmarksTab({ onJump }: { onJump: (target: Promise<TextPosition
       bookmarks={bookmarks}
       getPositionLabel={({ progress }) => formatPercent(progress)}
       onSelect={(bookmark) => onJump(resolveStoredPosition(store.getState(), bookmark))}
-      onRemove={(bookmark) => removeWithUndo(bookmark).catch(showError)}
+      onRemove={(bookmark) => removeBookmarks(services, bookId, [bookmark.id])}
+      onRestore={(bookmark) => addBookmark(services, bookmark)}
     />
   );
 }

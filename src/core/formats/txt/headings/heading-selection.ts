@@ -1,0 +1,114 @@
+import { getTextLengthBetween, type HeadingCandidate } from './heading';
+import { mergeDoubledHeadings, removeListEntries } from './list-removal';
+import { findRisingSeries, type NumberedCandidate } from './rising-series';
+import { SelectedHeadings, type Neighbours } from './selected-headings';
+
+const MIN_SERIES_LENGTHS = { medium: 2, weak: 3 };
+const MIN_CHAPTER_LENGTH = 40;
+/** A series with shorter chapters is a list of paragraphs, unless it covers MIN_COVERAGE of the text. */
+const USUAL_MIN_CHAPTER_LENGTH = 1000;
+const MIN_COVERAGE = 0.3;
+/** The numbered sections of one chapter are seldom as many. */
+const MIN_RESTARTED_SERIES_LENGTH = 10;
+
+interface Series {
+  members: readonly NumberedCandidate[];
+  first: NumberedCandidate;
+  last: NumberedCandidate;
+}
+
+/** Returns the `allCandidates` that are headings. `textLength` is the range of offsets that was searched. */
+export function selectHeadings(
+  allCandidates: readonly HeadingCandidate[],
+  textLength: number,
+): HeadingCandidate[] {
+  const candidates = mergeDoubledHeadings(removeListEntries(allCandidates));
+  const numberedCandidates = candidates.filter(
+    (candidate): candidate is NumberedCandidate => candidate.number !== null,
+  );
+  const selection = new SelectedHeadings();
+  selection.addAll(numberedCandidates.filter(({ strength }) => strength === 'strong'));
+
+  for (const strength of ['medium', 'weak'] as const) {
+    const undecided = numberedCandidates.filter(
+      (candidate) => !selection.has(candidate) && (strength === 'weak' || candidate.strength === strength),
+    );
+    for (const series of listSeries(undecided, selection)) {
+      const isSelected =
+        continuesNumbering(series, selection.findNeighbours(series.first)) ||
+        (isChapterSeries(series, MIN_SERIES_LENGTHS[strength], textLength) &&
+          !isInsideChapters(series, selection));
+      if (isSelected && hasTextBetween(series)) selection.addAll(series.members);
+    }
+  }
+  return candidates.filter((candidate) => candidate.strength === 'strong' || selection.has(candidate));
+}
+
+/** Lists the longest series first. A series ends at a selected heading of its own style. */
+function listSeries(candidates: readonly NumberedCandidate[], selection: SelectedHeadings): Series[] {
+  return findRisingSeries(
+    candidates,
+    (candidate) => `${candidate.style} ${selection.countEarlierOfStyle(candidate)}`,
+  )
+    .flatMap((members) => {
+      const [first] = members;
+      const last = members.at(-1);
+      return first && last ? { members, first, last } : [];
+    })
+    .sort(
+      (left, right) => right.members.length - left.members.length || left.first.offset - right.first.offset,
+    );
+}
+
+/** Whether the series supplies numbers that the selected headings around it lack. */
+function continuesNumbering({ first, last }: Series, { previous, next }: Neighbours): boolean {
+  if (next && next.offset < last.offset) return false;
+  if (!previous) return next?.number === last.number + 1;
+  const endsNumbering = !next || next.number <= Math.min(previous.number, 1);
+  if (endsNumbering) return first.number === previous.number + 1;
+  const isAdjacent = first.number === previous.number + 1 || last.number === next.number - 1;
+  return (
+    first.number > previous.number && last.number < next.number && (isAdjacent || first.style === next.style)
+  );
+}
+
+function isChapterSeries({ members, first, last }: Series, minLength: number, textLength: number): boolean {
+  if (members.length < minLength) return false;
+  const stepCount = members.length - 1;
+  const spanLength = last.offset - first.offset;
+  return (
+    countSteps(members, (earlier, later) => later.number === earlier.number + 1) >= stepCount / 2 &&
+    (spanLength >= stepCount * USUAL_MIN_CHAPTER_LENGTH || spanLength >= textLength * MIN_COVERAGE)
+  );
+}
+
+function hasTextBetween({ members }: Series): boolean {
+  const longStepCount = countSteps(
+    members,
+    (earlier, later) => getTextLengthBetween(earlier, later) >= MIN_CHAPTER_LENGTH,
+  );
+  return longStepCount >= (members.length - 1) / 2;
+}
+
+/** Whether the series numbers something within chapters, such as their sections or pages. */
+function isInsideChapters({ members, first }: Series, selection: SelectedHeadings): boolean {
+  const insideMembers = members.filter((member) => {
+    const { previous, next } = selection.findNeighbours(member);
+    if (!previous) return false;
+    if (next && next.number > previous.number)
+      return first.number <= previous.number || member.number >= next.number;
+    const startsNewNumbering = previous.style === member.style || first.number > previous.number;
+    return !startsNewNumbering && members.length < MIN_RESTARTED_SERIES_LENGTH;
+  });
+  return insideMembers.length > members.length / 2;
+}
+
+function countSteps(
+  members: readonly NumberedCandidate[],
+  predicate: (earlier: NumberedCandidate, later: NumberedCandidate) => boolean,
+): number {
+  return members.filter((earlier, index) => {
+    const later = members[index + 1];
+    return later !== undefined && predicate(earlier, later);
+  }).length;
+}
