@@ -13,4 +13,8 @@ async function openSqlConnection() {
   return createExpoSqliteConnection(await openDatabaseAsync(DATABASE_NAME));
 }
 
-registerRootComponent(createApp({ ...createPhonePlatform(), openSqlConnection }));
+export function createPhoneApp() {
+  return createApp({ ...createPhonePlatform(), openSqlConnection });
+}
+
+registerRootComponent(createPhoneApp());

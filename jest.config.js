@@ -34,6 +34,9 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+    resolver: '<rootDir>/test/phone/support/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/fast-check-setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: sharedOptions.transformIgnorePatterns,
   };

@@ -37,7 +37,7 @@ export function insertWordJoiners(runTexts: readonly string[], joiner: string): 
 function isJoinedToNext(text: string, index: number): boolean {
   const code = text.charCodeAt(index);
   const nextCode = text.charCodeAt(index + 1);
-  if (isHangul(code)) return isHangul(nextCode) || isOtherWordCharacter(nextCode);
+  if (isHangul(code)) return isHangul(nextCode) || isOtherWordCharacter(nextCode) || text[index + 1] === '(';
   return (
     isHangul(nextCode) && (isOtherWordCharacter(code) || WORD_SUFFIX_CHARACTERS.includes(text.charAt(index)))
   );

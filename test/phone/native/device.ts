@@ -1,0 +1,91 @@
+import { File } from 'expo-file-system';
+import { AppState, Dimensions, Platform } from 'react-native';
+
+import { createEmitter } from '../../../src/core/async/emitter';
+import { registerNativeModule } from './module-registry';
+
+export const SYSTEM_BRIGHTNESS = 0.6;
+const ANDROID_API_LEVEL = 35;
+const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+function createDeviceState() {
+  return {
+    brightness: SYSTEM_BRIGHTNESS,
+    keepAwakeTags: new Set<string>(),
+    backupExclusions: [] as string[],
+    fontFamiliesWithStyles: [] as string[],
+    spokenTexts: [] as string[],
+    appStateChanged: createEmitter<string>(),
+  };
+}
+
+export const device = createDeviceState();
+
+export function resetDevice(): void {
+  Object.assign(device, createDeviceState());
+  AppState.currentState = 'active';
+}
+
+export function setAppState(state: 'active' | 'inactive' | 'background'): void {
+  AppState.currentState = state;
+  device.appStateChanged.emit(state);
+}
+
+AppState.addEventListener = (_type, listener) => ({ remove: device.appStateChanged.subscribe(listener) });
+Dimensions.set({ window: WINDOW, screen: WINDOW });
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { value: ANDROID_API_LEVEL });
+globalThis.requestIdleCallback = setImmediate;
+
+export const volumeKeysModule = registerNativeModule('VolumeKeys', {});
+
+registerNativeModule('ExpoBrightness', {
+  getBrightnessAsync: async () => device.brightness,
+  setBrightnessAsync: async (level: number) => void (device.brightness = level),
+  ...(Platform.OS === 'android' && {
+    restoreSystemBrightnessAsync: async () => void (device.brightness = SYSTEM_BRIGHTNESS),
+  }),
+});
+
+registerNativeModule('ExpoKeepAwake', {
+  activate: async (tag: string) => void device.keepAwakeTags.add(tag),
+  deactivate: async (tag: string) => void device.keepAwakeTags.delete(tag),
+});
+
+registerNativeModule('ExpoAsset', { downloadAsync: async (fileUri: string) => fileUri });
+
+registerNativeModule('ExpoFontLoader', {
+  getLoadedFonts: () => [],
+  async loadAsync(family: string, uri: string) {
+    if (!new File(uri).textSync().startsWith('OTTO')) throw new Error(`Could not create font '${family}'`);
+  },
+});
+
+registerNativeModule('ReadAloud', {
+  listVoices: async () =>
+    ['ko-KR', 'en-US'].map((tag) => ({
+      id: tag,
+      name: null,
+      languageTag: tag,
+      isOffline: true,
+      isDefault: true,
+      quality: 1,
+    })),
+  speak: async ({ text }: { text: string }) => void device.spokenTexts.push(text),
+  async cancelUtterances() {},
+  async releaseEngine() {},
+  async updateSession() {},
+  async releaseSession() {},
+  async setAlarm() {},
+  async cancelAlarm() {},
+  async registerBackgroundTask() {},
+});
+
+if (Platform.OS === 'android') {
+  registerNativeModule('FontStyles', {
+    deriveStyles: (family: string) => void device.fontFamiliesWithStyles.push(family),
+  });
+} else {
+  registerNativeModule('BackupExclusion', {
+    excludeDirectory: async (uri: string) => void device.backupExclusions.push(uri),
+  });
+}

@@ -1,0 +1,79 @@
+import { File, Paths } from 'expo-file-system';
+import { imageMeta } from 'image-meta';
+
+import { createId } from '../../../src/core/ids';
+import type { Size } from '../../../src/core/ports/images';
+import { createJpegHeader } from '../../fixtures/images';
+import { registerNativeModule } from './module-registry';
+
+export const imageStatistics = { decodeCount: 0, unreleasedCount: 0 };
+
+export function resetImageManipulator(): void {
+  Object.assign(imageStatistics, { decodeCount: 0, unreleasedCount: 0 });
+}
+
+class SharedObject {
+  isReleased = false;
+
+  constructor() {
+    imageStatistics.unreleasedCount += 1;
+  }
+
+  assertNotReleased() {
+    if (this.isReleased) throw new Error('Cannot use shared object that was already released');
+  }
+
+  release() {
+    this.assertNotReleased();
+    this.isReleased = true;
+    imageStatistics.unreleasedCount -= 1;
+  }
+}
+
+/** An image that has a size and no pixels. */
+class Image extends SharedObject {
+  constructor(readonly size: Size) {
+    super();
+  }
+
+  async saveAsync() {
+    this.assertNotReleased();
+    const file = new File(Paths.cache, `${createId()}.jpg`);
+    file.write(createJpegHeader(this.size.width, this.size.height));
+    return { uri: file.uri, ...this.size };
+  }
+}
+
+class Context extends SharedObject {
+  private outputSize: Size | null = null;
+
+  constructor(private readonly source: string | Image) {
+    super();
+    if (source instanceof Image) source.assertNotReleased();
+  }
+
+  crop({ width, height }: Size) {
+    this.outputSize = { width, height };
+  }
+
+  resize(size: Size) {
+    this.outputSize = size;
+  }
+
+  async renderAsync() {
+    this.assertNotReleased();
+    const sourceSize = this.source instanceof Image ? this.source.size : decodeImage(this.source);
+    return new Image(this.outputSize ?? sourceSize);
+  }
+}
+
+function decodeImage(uri: string): Size {
+  imageStatistics.decodeCount += 1;
+  return imageMeta(new File(uri).bytesSync()) as Size;
+}
+
+registerNativeModule('ExpoImageManipulator', {
+  Context,
+  Image,
+  manipulate: (source: string | Image) => new Context(source),
+});
