@@ -1,6 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { memo, useEffect, useState } from 'react';
 
+import type { LibrarySort } from '../../core/preferences';
 import type { LibraryOverview } from '../../library/collection/overview';
 import { useServices } from '../../library/services-context';
 import {
@@ -13,9 +14,8 @@ import { useToast } from '../../ui/overlays/toast-context';
 import type { RouteParams } from '../../ui/routes';
 import { ActionOverlay } from './actions/action-overlay';
 import type { LibraryAction } from './actions/library-action';
-import { FilterBar } from './bars/filter-bar';
 import { LibraryHeader, SelectionHeader } from './bars/library-header';
-import { SearchBar } from './bars/search-bar';
+import { QueryControls } from './bars/query-controls';
 import { SelectionBar } from './bars/selection-bar';
 import { ContinueReading } from './cards/continue-reading';
 import { BookList } from './list/book-list';
@@ -25,6 +25,7 @@ import { useOpenBook } from './use-open-book';
 
 interface LibraryContentProps extends BookSelection {
   books: readonly BookSummary[];
+  sort: LibrarySort;
   queryKey: string;
   overview: LibraryOverview;
   filter: BookFilter;
@@ -35,9 +36,9 @@ interface LibraryContentProps extends BookSelection {
 
 /** Memoized, so that navigating to a reader does not render the library again. */
 export const LibraryContent = memo(function LibraryContent(props: LibraryContentProps) {
-  const { books, queryKey, overview, filter, onChangeFilter, onEndReached, onExport } = props;
+  const { books, sort, queryKey, overview, filter, onChangeFilter, onEndReached, onExport } = props;
   const { selectedBooks, selectBooks, toggleBook, endSelection } = props;
-  const { shelves, hasFilters, bookToContinue } = overview;
+  const { shelves, bookToContinue } = overview;
   const { database } = useServices();
   const navigation = useNavigation<NavigationProp<RouteParams>>();
   const openBook = useOpenBook();
@@ -69,16 +70,13 @@ export const LibraryContent = memo(function LibraryContent(props: LibraryContent
       {!hasBooks && <EmptyLibrary />}
       {hasBooks && (
         <>
-          <SearchBar
-            searchText={filter.searchText}
-            onChangeSearchText={(searchText) => onChangeFilter({ ...filter, searchText })}
-          />
-          {hasFilters && <FilterBar filter={filter} shelves={shelves} onChange={onChangeFilter} />}
+          <QueryControls filter={filter} overview={overview} onChange={onChangeFilter} />
           {books.length === 0 ? (
             <NoMatchingBooks onShowAll={() => onChangeFilter(NO_FILTER)} />
           ) : (
             <BookList
               books={books}
+              sort={sort}
               queryKey={queryKey}
               header={showsShortcut ? <ContinueReading book={bookToContinue} onOpen={openBook} /> : null}
               selectedBooks={selectedBooks}

@@ -16,6 +16,8 @@ export const importStrings = defineStrings({
       added: 'Added to your library',
     },
     importedCount: (count: number) => (count === 0 ? 'No books added' : `${formatBookCount(count)} added`),
+    partlyImported: (addedCount: number, skippedCount: number) =>
+      `${formatBookCount(addedCount)} added, ${formatCount(skippedCount)} skipped`,
     statusCount: (status: string, count: number) => `${status}: ${formatCount(count)}`,
     cancelled: 'The import was cancelled.',
     remainingFiles: (count: number) =>
@@ -49,6 +51,8 @@ export const importStrings = defineStrings({
       added: '서재에 추가했어요',
     },
     importedCount: (count) => (count === 0 ? '추가한 책이 없어요' : `${formatCount(count)}권을 추가했어요`),
+    partlyImported: (addedCount, skippedCount) =>
+      `${formatCount(addedCount)}권 추가, ${formatCount(skippedCount)}개 건너뜀`,
     statusCount: (status, count) => `${status} (${formatCount(count)}개)`,
     cancelled: '가져오기를 취소했어요.',
     remainingFiles: (count) => `남은 파일 ${formatCount(count)}개는 가져오지 않았어요.`,

@@ -10,6 +10,7 @@ import { formatPercent } from '../../../ui/strings/format';
 import { useStrings } from '../../../ui/strings/language-context';
 import { libraryStrings } from '../../../ui/strings/library';
 import { PRESSED_OPACITY, SPACING } from '../../../ui/theme/tokens';
+import { getCoverHeight } from './book-cover';
 import { GridCardLayout, RowCardLayout } from './card-layouts';
 
 export const CARD_PADDING = SPACING.sm;
@@ -29,8 +30,9 @@ export const BookCard = memo(function BookCard(props: BookCardProps) {
   const { book, layout, width, isSelected, onPress, onShowMenu } = props;
   const strings = useStrings(libraryStrings);
   const isSelecting = isSelected !== undefined;
+  const besideStatus = { top: getCoverHeight(width) + SPACING.xs };
   return (
-    <View style={styles.container}>
+    <View>
       <Pressable
         testID="book-card"
         role={isSelecting ? 'checkbox' : 'button'}
@@ -47,7 +49,7 @@ export const BookCard = memo(function BookCard(props: BookCardProps) {
         )}
       </Pressable>
       {!isSelecting && (
-        <View style={[styles.menuButton, layout === 'list' && styles.centered]}>
+        <View style={[styles.menuButton, layout === 'grid' ? besideStatus : styles.centered]}>
           <IconButton
             icon={Ellipsis}
             color="muted"
@@ -66,9 +68,8 @@ function haveEqualProps({ book, ...props }: BookCardProps, { book: nextBook, ...
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
-  card: { flexGrow: 1, paddingHorizontal: CARD_PADDING, userSelect: 'none' },
+  card: { paddingHorizontal: CARD_PADDING, userSelect: 'none' },
   pressed: { opacity: PRESSED_OPACITY },
-  menuButton: { position: 'absolute', right: -SPACING.xs, bottom: 0, pointerEvents: 'box-none' },
-  centered: { top: 0, justifyContent: 'center' },
+  menuButton: { position: 'absolute', right: -SPACING.xs, pointerEvents: 'box-none' },
+  centered: { top: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -11,10 +11,14 @@ import { TitleTile } from './title-tile';
 
 const HEIGHT_TO_WIDTH = 1.5;
 
+export function getCoverHeight(width: number): number {
+  return Math.round(width * HEIGHT_TO_WIDTH);
+}
+
 export function BookCover({ book, width }: { book: BookSummary; width: number }) {
   const theme = useTheme();
   return (
-    <View aria-hidden style={[styles.shadow, { width, height: Math.round(width * HEIGHT_TO_WIDTH) }]}>
+    <View aria-hidden style={[styles.shadow, { width, height: getCoverHeight(width) }]}>
       <View style={[styles.clip, { backgroundColor: theme.fill }]}>
         {book.coverPath === null ? (
           <TitleTile title={book.title} width={width} />

@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BookSummary } from '../../../store/queries/book-list';
 import { AppText } from '../../../ui/controls/app-text';
 import { useTheme } from '../../../ui/theme/theme-context';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE, TYPE_SCALE } from '../../../ui/theme/tokens';
 import { BookCover } from './book-cover';
 import { BookStatus } from './book-status';
 import { SelectionMark } from './selection-mark';
 
 const ROW_COVER_WIDTH = 48;
+const TITLE_LINE_COUNT = 2;
 
 interface CardLayoutProps {
   book: BookSummary;
@@ -17,13 +18,17 @@ interface CardLayoutProps {
 }
 
 export function GridCardLayout({ book, isSelected, coverWidth }: CardLayoutProps & { coverWidth: number }) {
+  // Every cell has the same height, because FlashList keeps a row's measured height when books change places.
+  const titleHeight = TITLE_LINE_COUNT * TYPE_SCALE.label.lineHeight * useWindowDimensions().fontScale;
   return (
     <View style={styles.cell}>
       <BookCover book={book} width={coverWidth} />
-      <AppText variant="label" numberOfLines={2} style={styles.cellTitle}>
+      <View style={styles.cellStatus}>
+        <BookStatus book={book} />
+      </View>
+      <AppText variant="label" numberOfLines={TITLE_LINE_COUNT} style={{ minHeight: titleHeight }}>
         {book.title}
       </AppText>
-      <BookStatus book={book} />
       {isSelected !== undefined && <SelectionMark isSelected={isSelected} style={styles.cellMark} />}
     </View>
   );
@@ -46,8 +51,8 @@ export function RowCardLayout({ book, isSelected }: CardLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, paddingTop: SPACING.sm, paddingBottom: 14 },
-  cellTitle: { flexGrow: 1, marginTop: SPACING.sm, marginBottom: SPACING.xs },
+  cell: { paddingVertical: SPACING.sm },
+  cellStatus: { marginTop: 10, marginBottom: SPACING.xs },
   cellMark: { position: 'absolute', top: SPACING.md, right: SPACING.xs },
   row: {
     paddingVertical: SPACING.md,

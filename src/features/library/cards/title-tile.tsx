@@ -1,6 +1,7 @@
 import { str as computeCrc32 } from 'crc-32';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { clamp } from '../../../core/math';
 import { createNaturalSortKey, getSeriesKey } from '../../../core/natural-order';
 import { useServices } from '../../../library/services-context';
 
@@ -23,12 +24,20 @@ export const FRAME_COLOR = 'rgba(243, 231, 201, 0.4)';
 /** A narrower tile has room for the title's first letter only. */
 const MIN_TITLED_WIDTH = 72;
 const MAX_TITLE_LINE_COUNT = 6;
+/** Hangul and the CJK scripts lie above this code point. */
+const FIRST_WIDE_CHARACTER = '\u1100';
+// These are relative to the tile's width.
+const TITLE_WIDTH = 0.68;
+const TITLE_AREA = 0.22;
+const MIN_TITLE_SCALE = 0.105;
+const MAX_TITLE_SCALE = 0.18;
+const INITIAL_SCALE = 0.4;
 
 /** A cover for a book without a picture: a cloth binding. The volumes of a series get the same colour. */
 export function TitleTile({ title, width }: { title: string; width: number }) {
   const { bundledSerifFamily } = useServices().platform.fonts;
   const hasFullTitle = width >= MIN_TITLED_WIDTH;
-  const fontSize = Math.floor(width * (hasFullTitle ? getTitleScale(title) : 0.4));
+  const fontSize = Math.floor(width * (hasFullTitle ? getTitleScale(title) : INITIAL_SCALE));
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: getClothColor(title) }]}>
       <View style={styles.spine} />
@@ -52,11 +61,15 @@ function getClothColor(title: string): string | undefined {
   return CLOTH_COLORS[Math.abs(computeCrc32(seed)) % CLOTH_COLORS.length];
 }
 
-/** Returns the font size as a fraction of the tile's width. */
+/** Returns the font size as a fraction of the tile's width: smaller for a long title or a long word. */
 function getTitleScale(title: string): number {
-  if (title.length <= 3) return 0.2;
-  if (title.length <= 8) return 0.155;
-  return title.length <= 24 ? 0.125 : 0.108;
+  const longestWordWidth = Math.max(...title.split(' ').map(estimateWidthInEm));
+  const scaleForArea = Math.sqrt(TITLE_AREA / estimateWidthInEm(title));
+  return clamp(Math.min(scaleForArea, TITLE_WIDTH / longestWordWidth), MIN_TITLE_SCALE, MAX_TITLE_SCALE);
+}
+
+function estimateWidthInEm(text: string): number {
+  return [...text].reduce((sum, character) => sum + (character >= FIRST_WIDE_CHARACTER ? 1 : 0.56), 0);
 }
 
 function getInitial(title: string): string {

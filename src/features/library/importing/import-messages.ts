@@ -57,7 +57,9 @@ export function describeReport(report: ImportReport, language: UiLanguage): Toas
   });
   const refusalLines = refusals.map((refusal) => describeRefusal(refusal, language));
   const message = [...countLines, ...refusalLines, ...describeStop(report, language)].join('\n');
-  return { kind: refusals.length > 0 ? 'error' : 'info', title, message };
+  return refusals.length === 0
+    ? { kind: 'info', title, message }
+    : { kind: 'error', title: strings.partlyImported(addedCount, refusals.length), message };
 }
 
 /** Returns the sentences that say why an import ended early; none if it did not. */

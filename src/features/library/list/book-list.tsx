@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { LibraryLayout } from '../../../core/preferences';
+import type { LibraryLayout, LibrarySort } from '../../../core/preferences';
 import { usePreferences } from '../../../library/services-context';
 import type { BookSummary } from '../../../store/queries/book-list';
 import { SPACING } from '../../../ui/theme/tokens';
@@ -14,11 +14,13 @@ const LIST_PADDING = SPACING.lg - CARD_PADDING;
 const MIN_COLUMN_WIDTHS: Record<LibraryLayout, number> = { grid: 114, list: 360 };
 const TABLET_MIN_SIZE = 600;
 const TABLET_COLUMN_SCALE = 1.3;
-/** A new sort order must start at the top, not follow the book that was there. */
+/** A book that moves to the top must come into view. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface BookListProps {
   books: readonly BookSummary[];
+  /** The order that `books` is in. */
+  sort: LibrarySort;
   /** The list scrolls to the top when this changes. */
   queryKey: string;
   header: ReactElement | null;
@@ -30,7 +32,7 @@ interface BookListProps {
 }
 
 export function BookList(props: BookListProps) {
-  const { books, queryKey, header, selectedBooks, onPressBook, onChangeAction, onEndReached } = props;
+  const { books, sort, queryKey, header, selectedBooks, onPressBook, onChangeAction, onEndReached } = props;
   const layout = usePreferences((preferences) => preferences.app.libraryLayout);
   const { columnCount, cardWidth } = useColumns(layout);
   const insets = useSafeAreaInsets();
@@ -56,13 +58,13 @@ export function BookList(props: BookListProps) {
     [layout, cardWidth, selectedBooks, onPressBook, showMenu],
   );
 
+  // Cells are keyed by index and remounted for a new sort, which keeps their focus order the visual one.
   return (
     <FlashList
-      key={layout}
+      key={`${layout} ${sort}`}
       ref={listRef}
       data={books}
       numColumns={columnCount}
-      keyExtractor={getBookId}
       renderItem={renderCard}
       ListHeaderComponent={header}
       onEndReached={onEndReached}
@@ -83,8 +85,4 @@ function useColumns(layout: LibraryLayout) {
   const minColumnWidth = MIN_COLUMN_WIDTHS[layout] * Math.max(deviceScale, fontScale);
   const columnCount = Math.max(Math.floor(listWidth / minColumnWidth), layout === 'grid' ? 2 : 1);
   return { columnCount, cardWidth: Math.floor(listWidth / columnCount) - 2 * CARD_PADDING };
-}
-
-function getBookId(book: BookSummary): string {
-  return book.id;
 }

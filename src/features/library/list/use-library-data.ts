@@ -22,7 +22,7 @@ export function useLibraryData(filter: BookFilter) {
   const limit = raisedLimit?.limit ?? INITIAL_BOOK_LIMIT;
 
   const loadPage = useCallback(
-    async () => ({ queryKey, books: await listBookSummaries(orm, filter, sort, limit) }),
+    async () => ({ queryKey, sort, books: await listBookSummaries(orm, filter, sort, limit) }),
     [orm, queryKey, filter, sort, limit],
   );
   const loadOverview = useCallback(() => loadLibraryOverview(services), [services]);
