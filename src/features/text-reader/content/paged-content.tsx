@@ -2,7 +2,8 @@ import { useEffect, useImperativeHandle, useMemo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { findPositionAtPoint } from '../../../core/layout/page';
+import { findPositionAtPoint, type Page } from '../../../core/layout/page';
+import type { Rectangle } from '../../../core/ports/images';
 import type { PageTransition } from '../../../core/preferences';
 import type { TurnDirection } from '../../../core/tap-zones';
 import { PageNavigator } from '../../../library/reading/page-navigator';
@@ -55,10 +56,7 @@ export function PagedContent({ layout, transition, onSwipe, ref }: PagedContentP
     return (
       <View
         testID={index === pageIndex ? 'reader-page' : undefined}
-        style={[
-          styles.textArea,
-          { left: textArea.x, top: textArea.y, width: textArea.width, height: textArea.height },
-        ]}
+        style={[styles.textArea, getContentBounds(page, textArea)]}
       >
         <PageContent page={page} metrics={typesetter.metrics} />
       </View>
@@ -75,6 +73,18 @@ export function PagedContent({ layout, transition, onSwipe, ref }: PagedContentP
       transition={transition}
     />
   );
+}
+
+/** An image that is alone on its page is centred vertically. */
+function getContentBounds({ fragments }: Page, textArea: Rectangle) {
+  const loneImageSize = fragments.length === 1 ? fragments[0]?.block.imageSize : null;
+  const height = loneImageSize?.height ?? textArea.height;
+  return {
+    left: textArea.x,
+    top: textArea.y + (textArea.height - height) / 2,
+    width: textArea.width,
+    height,
+  };
 }
 
 const styles = StyleSheet.create({ textArea: { position: 'absolute' } });
