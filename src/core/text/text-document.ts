@@ -1,6 +1,7 @@
 import { PromiseCache } from '../async/promise-cache';
 import { formatTextLocator, parseTextLocator } from '../locator';
 import { clamp } from '../math';
+import { toWorkingChapterOffsets } from './editing/chapter-headings';
 import type { FormattedText } from './formatting';
 import type { Paragraph } from './paragraph';
 import { buildParagraphs, type ParagraphOptions } from './paragraph-builder';
@@ -27,6 +28,15 @@ export interface SectionRecords {
   loadChapterOffsets(section: SourceSection): Promise<number[] | null>;
 }
 
+/** Returns the fraction of the book before `offset` of a section's working text. */
+export function getOffsetProgress(
+  { source, text }: Pick<WorkingSection, 'source' | 'text'>,
+  offset: number,
+): number {
+  const sectionFraction = text.length === 0 ? 0 : Math.min(offset / text.length, 1);
+  return source.startProgress + sectionFraction * (source.endProgress - source.startProgress);
+}
+
 /**
  * Random access to the working text of a book. It caches what it loads, so create a new document after the
  * book's edits, chapters or paragraph options change.
@@ -48,9 +58,7 @@ export class TextDocument {
         this.loadChapterOffsets(source),
       ]);
       const workingText = applyEdits(source, edits);
-      const workingChapterOffsets = chapterOffsets.map((offset) =>
-        toWorkingOffset(edits, offset - source.baseOffset),
-      );
+      const workingChapterOffsets = toWorkingChapterOffsets(source, edits, chapterOffsets);
       const paragraphs = buildParagraphs(source, workingText, workingChapterOffsets, this.paragraphOptions);
       return { ...workingText, source, edits, chapterOffsets, paragraphs };
     });
@@ -89,9 +97,7 @@ export class TextDocument {
 
   /** Returns the fraction of the book before `position`, from 0 to 1. */
   async getProgress(position: TextPosition): Promise<number> {
-    const { source, text } = await this.loadSection(position.sectionIndex);
-    const sectionFraction = text.length === 0 ? 0 : Math.min(position.offset / text.length, 1);
-    return source.startProgress + sectionFraction * (source.endProgress - source.startProgress);
+    return getOffsetProgress(await this.loadSection(position.sectionIndex), position.offset);
   }
 
   async resolveProgress(progress: number): Promise<TextPosition> {

@@ -1,10 +1,15 @@
+import { locateOffset } from './editing/edit-lookup';
+import { mapBlocks, mapSpans } from './editing/format-ranges';
 import type { FormattedText } from './formatting';
 import type { OffsetRange } from './positions';
 
-/** Replaces a range of a section's original text. The edits of a section are sorted and do not touch. */
-export interface SectionEdit extends OffsetRange {
+/** Replaces a range of a string. A list of changes is sorted and disjoint, with offsets in the old string. */
+export interface TextChange extends OffsetRange {
   newText: string;
 }
+
+/** A change of a section's original text. The edits of a section do not touch. */
+export type SectionEdit = TextChange;
 
 /** A `SourcePosition` relative to its section. */
 export interface OriginalOffset {
@@ -12,21 +17,26 @@ export interface OriginalOffset {
   replacementOffset: number;
 }
 
-export function applyEdits(original: FormattedText, edits: readonly SectionEdit[]): FormattedText {
-  if (edits.length === 0) return { text: original.text, blocks: original.blocks, spans: original.spans };
-
+export function applyChanges(text: string, changes: readonly TextChange[]): string {
+  if (changes.length === 0) return text;
   const parts: string[] = [];
   let copiedEnd = 0;
-  for (const edit of edits) {
-    parts.push(original.text.slice(copiedEnd, edit.start), edit.newText);
-    copiedEnd = edit.end;
+  for (const change of changes) {
+    parts.push(text.slice(copiedEnd, change.start), change.newText);
+    copiedEnd = change.end;
   }
-  parts.push(original.text.slice(copiedEnd));
-  return {
-    text: parts.join(''),
-    blocks: shiftRanges(original.blocks, edits),
-    spans: shiftRanges(original.spans, edits),
-  };
+  parts.push(text.slice(copiedEnd));
+  return parts.join('');
+}
+
+export function shiftRange<Range extends OffsetRange>(range: Range, distance: number): Range {
+  return { ...range, start: range.start + distance, end: range.end + distance };
+}
+
+export function applyEdits(original: FormattedText, edits: readonly SectionEdit[]): FormattedText {
+  if (edits.length === 0) return { text: original.text, blocks: original.blocks, spans: original.spans };
+  const text = applyChanges(original.text, edits);
+  return { text, blocks: mapBlocks(original.blocks, edits, text), spans: mapSpans(original.spans, edits) };
 }
 
 /** An offset inside replaced text keeps its distance from the edit's start, within the replacement. */
@@ -35,15 +45,9 @@ export function toWorkingOffset(
   offset: number,
   replacementOffset = 0,
 ): number {
-  let shift = 0;
-  for (const edit of edits) {
-    if (offset < edit.start) break;
-    if (offset === edit.start || offset < edit.end) {
-      return edit.start + shift + Math.min(offset - edit.start + replacementOffset, edit.newText.length);
-    }
-    shift += edit.newText.length - (edit.end - edit.start);
-  }
-  return offset + shift;
+  const { edit, workingStart } = locateOffset(edits, offset);
+  if (!edit) return workingStart;
+  return workingStart + Math.min(offset - edit.start + replacementOffset, edit.newText.length);
 }
 
 export function toOriginalOffset(edits: readonly SectionEdit[], workingOffset: number): OriginalOffset {
@@ -59,17 +63,4 @@ export function toOriginalOffset(edits: readonly SectionEdit[], workingOffset: n
     shift += edit.newText.length - (edit.end - edit.start);
   }
   return { offset: workingOffset - shift, replacementOffset: 0 };
-}
-
-function shiftRanges<Range extends OffsetRange>(
-  ranges: readonly Range[],
-  edits: readonly SectionEdit[],
-): Range[] {
-  return ranges
-    .map((range) => ({
-      ...range,
-      start: toWorkingOffset(edits, range.start),
-      end: toWorkingOffset(edits, range.end),
-    }))
-    .filter((range) => range.end > range.start);
 }

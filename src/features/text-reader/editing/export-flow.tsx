@@ -1,3 +1,40 @@
-export function ExportFlow(_props: { bookId: string; onFinish: () => void }) {
-  return null;
+import type { ExportDestination } from '../../../core/ports/file-exchange';
+import { exportTextBook } from '../../../library/exporting/export-text-book';
+import { useServices } from '../../../library/services-context';
+import { getBook } from '../../../store/queries/books';
+import { DestinationMenu } from '../../../ui/exporting/destination-menu';
+import { useProgressToast } from '../../../ui/exporting/use-progress-toast';
+import { useToast } from '../../../ui/overlays/toast-context';
+import { exportStrings } from '../../../ui/strings/exporting';
+import { useStrings } from '../../../ui/strings/language-context';
+import { readerStrings } from '../../../ui/strings/reader';
+
+/** Asks for a destination and starts the export, which reports in toasts and continues after `onFinish`. */
+export function ExportFlow({ bookId, onFinish }: { bookId: string; onFinish: () => void }) {
+  const services = useServices();
+  const strings = useStrings(exportStrings);
+  const reader = useStrings(readerStrings);
+  const { showToast, showError, hideToast } = useToast();
+  const startProgress = useProgressToast(services.platform.clock);
+
+  async function exportBook(destination: ExportDestination) {
+    const book = await getBook(services.database.orm, bookId);
+    try {
+      const options = startProgress(strings.exporting(book.title));
+      const fileName = await exportTextBook(services, book, destination, options);
+      if (fileName === null) hideToast();
+      else showToast({ kind: 'success', title: strings.exported(fileName) });
+    } catch (error) {
+      showError(error, strings.exportFailed(book.title));
+    }
+  }
+
+  return (
+    <DestinationMenu
+      title={reader.exportTxt}
+      destinations={services.platform.fileExporter.destinations}
+      onSelect={(destination) => exportBook(destination).catch(showError)}
+      onClose={onFinish}
+    />
+  );
 }

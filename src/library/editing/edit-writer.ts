@@ -1,0 +1,102 @@
+import type { TaskOptions } from '../../core/async/checkpoint';
+import { findFloorIndex } from '../../core/binary-search';
+import { formatTextLocator, parseTextLocator } from '../../core/locator';
+import { remapOffset } from '../../core/text/editing/edit-merging';
+import { comparePositions } from '../../core/text/positions';
+import { splitIntoBatches } from '../../store/batches';
+import type { Orm } from '../../store/database';
+import { listBookmarks } from '../../store/queries/bookmarks';
+import { getBook, updateBook } from '../../store/queries/books';
+import { updateBookmarkLocator, updateEditedTitle } from '../../store/queries/edit-effects';
+import { deletePageEdits, hasPageEdits, insertPageEdits } from '../../store/queries/page-edits';
+import type { LibraryContext } from '../context';
+import { getReadingPosition, type BookDocument, type StoredPosition } from '../reading/book-document';
+import type { TextSession } from '../reading/text-session';
+import type { SectionUpdate } from './section-update';
+
+/** The share of the progress bar for planning. The rest is for writing. */
+const PLANNING_FRACTION = 0.6;
+
+type PlanUpdates = (
+  current: BookDocument,
+  onProgress: (fraction: number) => void,
+) => Promise<SectionUpdate[]>;
+
+/**
+ * Stores the updates from `planUpdates` in one transaction, together with the chapter titles and stored positions
+ * that they affect, and shows the new text. If it rejects, also by cancellation, nothing has changed.
+ */
+export async function writeEdits(
+  { database, events }: LibraryContext,
+  session: TextSession,
+  planUpdates: PlanUpdates,
+  options?: TaskOptions,
+): Promise<void> {
+  const { anchor, visibleRange, book: previousBook } = session.store.getState();
+  // After a jump the anchor can be in the middle of the page's first line, which must not break there.
+  const isAnchorAtPageStart = visibleRange === null || comparePositions(anchor, visibleRange.start) === 0;
+
+  await session.changeText(async (current) => {
+    const bookId = current.book.id;
+    const updates = await planUpdates(current, (fraction) =>
+      options?.onProgress?.(fraction * PLANNING_FRACTION),
+    );
+    const remap = (position: StoredPosition) => remapPosition(current, updates, position);
+    await database.runTransaction(async (orm) => {
+      await writeUpdates(orm, updates, options);
+      for (const bookmark of await listBookmarks(orm, bookId)) {
+        const { locator } = remap(bookmark);
+        if (locator !== bookmark.locator) await updateBookmarkLocator(orm, bookmark.id, locator);
+      }
+      await updateBook(orm, bookId, {
+        hasEdits: await hasPageEdits(orm, bookId),
+        lastLocator: remap(getReadingPosition(await getBook(orm, bookId))).locator,
+      });
+    });
+    session.remapPositions(remap);
+  }, isAnchorAtPageStart);
+
+  const { bookId } = session;
+  events.chaptersChanged.emit({ bookId });
+  events.bookmarksChanged.emit({ bookId });
+  if (session.store.getState().book.hasEdits !== previousBook.hasEdits) events.booksChanged.emit();
+}
+
+async function writeUpdates(
+  orm: Orm,
+  updates: readonly SectionUpdate[],
+  options?: TaskOptions,
+): Promise<void> {
+  const idBatches = [...splitIntoBatches(updates.flatMap((update) => update.deletedEditIds))];
+  const rowBatches = [...splitIntoBatches(updates.flatMap((update) => update.insertedRows))];
+  const titleUpdates = updates.flatMap((update) => update.titleUpdates);
+  const statements = [
+    ...idBatches.map((editIds) => () => deletePageEdits(orm, editIds)),
+    ...rowBatches.map((rows) => () => insertPageEdits(orm, rows)),
+    ...titleUpdates.map((titleUpdate) => () => updateEditedTitle(orm, titleUpdate)),
+  ];
+  for (const [index, runStatement] of statements.entries()) {
+    await options?.checkpoint();
+    options?.onProgress?.(PLANNING_FRACTION + ((1 - PLANNING_FRACTION) * index) / statements.length);
+    await runStatement();
+  }
+}
+
+/** `updates` must be in section order. */
+function remapPosition(
+  { book, document }: BookDocument,
+  updates: readonly SectionUpdate[],
+  position: StoredPosition,
+): StoredPosition {
+  if (position.encoding !== book.encoding) return position;
+  const { sourceOffset, replacementOffset } = parseTextLocator(position.locator);
+  const update = updates[findFloorIndex(updates, sourceOffset, ({ baseOffset }) => baseOffset)];
+  if (!update || sourceOffset > update.endOffset) return position;
+
+  const remapped = remapOffset(update, { offset: sourceOffset - update.baseOffset, replacementOffset });
+  const locator = formatTextLocator(document.source.format, {
+    sourceOffset: update.baseOffset + remapped.offset,
+    replacementOffset: remapped.replacementOffset,
+  });
+  return { ...position, locator };
+}

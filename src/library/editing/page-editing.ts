@@ -1,0 +1,50 @@
+import { createPageDraft, findDraftChanges, type PageDraft } from '../../core/text/editing/page-draft';
+import { comparePositions, type TextRange } from '../../core/text/positions';
+import type { LibraryContext } from '../context';
+import type { TextSession } from '../reading/text-session';
+import { writeEdits } from './edit-writer';
+import { planChanges } from './section-update';
+
+export async function loadPageDraft(session: TextSession): Promise<PageDraft> {
+  const range = await waitForVisibleRange(session);
+  return createPageDraft(session.store.getState().document, range);
+}
+
+/** Stores the differences between `draft` and `typedText`, and shows a page with the same start. */
+export async function savePageDraft(
+  context: LibraryContext,
+  session: TextSession,
+  draft: PageDraft,
+  typedText: string,
+): Promise<void> {
+  const pageStart = draft.range.start;
+  if (comparePositions(session.store.getState().anchor, pageStart) !== 0) session.moveAnchor(pageStart);
+
+  const changedSections = findDraftChanges(draft, typedText);
+  if (changedSections.length === 0) return;
+
+  const { database, platform } = context;
+  const saveColumns = {
+    savedAt: platform.clock.now(),
+    batchId: null,
+    batchQuery: null,
+    batchReplacement: null,
+  };
+  await writeEdits(context, session, (current) =>
+    Promise.all(changedSections.map((changes) => planChanges(database.orm, current, changes, saveColumns))),
+  );
+}
+
+/** The range is unknown between a change of the text and its layout. */
+function waitForVisibleRange({ store }: TextSession): Promise<TextRange> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(resolveIfKnown);
+    function resolveIfKnown() {
+      const { visibleRange } = store.getState();
+      if (!visibleRange) return;
+      unsubscribe();
+      resolve(visibleRange);
+    }
+    resolveIfKnown();
+  });
+}

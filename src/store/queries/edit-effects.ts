@@ -1,0 +1,34 @@
+import { and, between, eq } from 'drizzle-orm';
+
+import type { SourceSection } from '../../core/text/text-source';
+import type { Orm } from '../database';
+import { bookmarks } from '../schema/bookmarks';
+import { chapters, type Chapter } from '../schema/chapters';
+
+// The records of other tables that follow a book's edits.
+
+export type TitleUpdate = Pick<Chapter, 'bookId' | 'startOffset' | 'title' | 'editedTitle'>;
+
+export function listSectionChapters(orm: Orm, bookId: string, section: SourceSection): Promise<Chapter[]> {
+  const lastOffset = section.baseOffset + section.text.length - 1;
+  return orm
+    .select()
+    .from(chapters)
+    .where(and(eq(chapters.bookId, bookId), between(chapters.startOffset, section.baseOffset, lastOffset)))
+    .all();
+}
+
+/** Finds the chapter by its content, because a running scan may replace its row and reuse the id. */
+export async function updateEditedTitle(orm: Orm, update: TitleUpdate): Promise<void> {
+  const { bookId, startOffset, title, editedTitle } = update;
+  await orm
+    .update(chapters)
+    .set({ editedTitle })
+    .where(
+      and(eq(chapters.bookId, bookId), eq(chapters.startOffset, startOffset), eq(chapters.title, title)),
+    );
+}
+
+export async function updateBookmarkLocator(orm: Orm, bookmarkId: string, locator: string): Promise<void> {
+  await orm.update(bookmarks).set({ locator }).where(eq(bookmarks.id, bookmarkId));
+}
