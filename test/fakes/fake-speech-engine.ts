@@ -8,10 +8,7 @@ export const FAKE_VOICES: readonly Voice[] = [
   { id: 'ko-minho', name: '민호', languageTag: 'ko-KR' },
 ];
 
-/** How long the timer-driven engine takes for any utterance at a rate of 1. */
-export const FAKE_UTTERANCE_MS = 3000;
-
-export interface RecordedUtterance extends Utterance {
+interface RecordedUtterance extends Utterance {
   rate: number;
   pitch: number;
 }
@@ -71,6 +68,8 @@ export class FakeSpeechEngine implements SpeechEngine {
 
 /** A silent engine that ends each utterance on a timer. */
 export class TimerSpeechEngine extends FakeSpeechEngine {
+  /** The duration of any utterance at a rate of 1. */
+  utteranceDurationMs = 3000;
   private timeout: ReturnType<typeof setTimeout> | undefined;
 
   override pause(): Promise<void> {
@@ -84,7 +83,7 @@ export class TimerSpeechEngine extends FakeSpeechEngine {
   }
 
   protected override startUtterance(utterance: RecordedUtterance): void {
-    this.timeout = setTimeout(() => this.finishUtterance(), FAKE_UTTERANCE_MS / utterance.rate);
+    this.timeout = setTimeout(() => this.finishUtterance(), this.utteranceDurationMs / utterance.rate);
     super.startUtterance(utterance);
   }
 }

@@ -33,9 +33,9 @@ class FakeMediaSession implements MediaSession {
   }
 }
 
-/** Records alarms. They expire only when a test calls `sendEvent`. */
+/** Records alarms. They expire only when a test calls `expireAlarm`. */
 class FakeScheduler implements BackgroundScheduler {
-  readonly alarmDelays = new Map<BackgroundEvent, number>();
+  readonly alarmDelays = new Map<AlarmName, number>();
   private handleEvent: ((event: BackgroundEvent) => Promise<void>) | undefined;
 
   async setAlarm(name: AlarmName, delayMs: number): Promise<void> {
@@ -50,9 +50,13 @@ class FakeScheduler implements BackgroundScheduler {
     this.handleEvent = handleEvent;
   }
 
-  async sendEvent(event: BackgroundEvent): Promise<void> {
-    this.alarmDelays.delete(event);
-    await this.handleEvent?.(event);
+  async expireAlarm(name: AlarmName): Promise<void> {
+    if (!this.alarmDelays.delete(name)) throw new Error(`alarm '${name}' is not set`);
+    await this.handleEvent?.(name);
+  }
+
+  async reportShutdown(): Promise<void> {
+    await this.handleEvent?.('shutdown');
   }
 }
 

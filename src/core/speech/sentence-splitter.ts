@@ -19,7 +19,7 @@ const CAPITALIZED_TITLE_PATTERN = /(?:^|[^A-Za-z\d])(?:St|ST|Col|Gen|Maj|Gov|Hon
 const INITIAL_PATTERN = /(?:^|[\s.("“‘_—-])[A-HJ-Z]$/;
 /** These end a sentence only if a capital letter follows. */
 const ABBREVIATION_PATTERN =
-  /(?:^|[^a-z])(?:etc|jr|sr|esq|inc|ltd|co|vol|ch|fig|pp?|approx|jan|feb|aug|sept?|oct|nov|dec|[a-z]+\.[a-z])$/i;
+  /(?:^|[^a-z])(?:etc|jr|sr|esq|inc|ltd|co|vol|ch|fig|ft|lbs?|oz|cent|pp?|approx|jan|feb|aug|sept?|oct|nov|dec|[a-z]+\.[a-z])$/i;
 
 /** Returns the ranges of the sentences in `text`, a single paragraph, without the white space around them. */
 export function splitSentences(text: string): OffsetRange[] {

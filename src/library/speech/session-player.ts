@@ -9,7 +9,7 @@ import {
   type Sentence,
 } from '../../core/speech/sentences';
 import type { TurnDirection } from '../../core/tap-zones';
-import { comparePositions, type TextPosition } from '../../core/text/positions';
+import { comparePositions, type TextPosition, type TextRange } from '../../core/text/positions';
 import type { TextSession, TextSessionState } from '../reading/text-session';
 
 interface SessionPlayerDelegate {
@@ -28,6 +28,7 @@ export class SessionPlayer {
   private playback: { narrator: Narrator; settings: SpeechSettings } | null = null;
   /** The anchor that this player set last. Any other anchor comes from the reader. */
   private ownAnchor: TextPosition | null = null;
+  private lastVisibleSpokenRange: TextRange | null = null;
   private isDisposed = false;
 
   constructor(
@@ -125,6 +126,7 @@ export class SessionPlayer {
   }
 
   private followReader(state: TextSessionState, previous: TextSessionState): void {
+    if (isSpokenRangeVisible(state)) this.lastVisibleSpokenRange = state.spokenRange;
     if (state.anchor === previous.anchor || state.anchor === this.ownAnchor) return;
     const isJumpOrTextChange = state.layoutRequest !== previous.layoutRequest;
     // A scroll moves the anchor at every line, so speech follows it only when the sentence ends.
@@ -134,17 +136,23 @@ export class SessionPlayer {
 
   /** Whether a page turn or a scroll took the whole highlighted sentence out of view. */
   private hasReaderMovedAway(): boolean {
-    const { anchor, spokenRange, visibleRange } = this.session.store.getState();
-    if (!spokenRange || anchor === this.ownAnchor) return false;
-    return (
-      !visibleRange ||
-      comparePositions(spokenRange.end, visibleRange.start) <= 0 ||
-      comparePositions(spokenRange.start, visibleRange.end) >= 0
-    );
+    const state = this.session.store.getState();
+    if (!state.spokenRange || state.anchor === this.ownAnchor || isSpokenRangeVisible(state)) return false;
+    // The view also moves the anchor while it scrolls towards a sentence that it has not shown yet.
+    return state.book.readingMode !== 'scroll' || state.spokenRange === this.lastVisibleSpokenRange;
   }
 
   private restartAtAnchor(): void {
     this.session.store.setState({ spokenRange: null });
     this.restartPlayback();
   }
+}
+
+function isSpokenRangeVisible({ spokenRange, visibleRange }: TextSessionState): boolean {
+  return (
+    spokenRange !== null &&
+    visibleRange !== null &&
+    comparePositions(spokenRange.end, visibleRange.start) > 0 &&
+    comparePositions(spokenRange.start, visibleRange.end) < 0
+  );
 }

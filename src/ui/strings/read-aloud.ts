@@ -39,6 +39,7 @@ export const readAloudStrings = defineStrings({
     skipHanjaGlossesExample: 'Reads 무정(無情) as 무정',
     sleepTimer: 'Sleep timer',
     sleepModes: { off: 'Off', m15: '15 min', m30: '30 min', m60: '60 min', chapter: 'End of chapter' },
+    idleTimer: 'Timer',
     chapterTimer: 'Chapter',
     sleepMarksHint:
       'While the timer runs, a mark is left in Bookmarks every five minutes, so you can go back to the last thing you remember.',
@@ -71,6 +72,7 @@ export const readAloudStrings = defineStrings({
     skipHanjaGlossesExample: '‘무정(無情)’을 ‘무정’으로 읽어요',
     sleepTimer: '취침 타이머',
     sleepModes: { off: '끄기', m15: '15분', m30: '30분', m60: '60분', chapter: '이 장이 끝날 때' },
+    idleTimer: '타이머',
     chapterTimer: '장 끝',
     sleepMarksHint:
       '타이머가 켜져 있는 동안 5분마다 책갈피에 표시를 남겨요. 마지막으로 기억나는 곳으로 돌아갈 수 있어요.',

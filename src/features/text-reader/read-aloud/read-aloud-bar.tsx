@@ -17,16 +17,15 @@ import { PlayerFrame } from './player-frame';
 import { SleepTimerButton } from './sleep-timer-button';
 import { SpeechSettingsSheet } from './speech-settings-sheet';
 import { useNarrationState } from './use-narration-state';
-import { ValueButton } from './value-button';
+import { VALUE_BUTTON_MIN_WIDTH, ValueButton } from './value-button';
 
 /** Takes the place of the page's footer, so that it hides no text. */
 export function ReadAloudBar() {
   const { bookId } = useSession();
-  const narratedBookId = useNarrationState((state) => state.bookId);
-  if (narratedBookId === null) return null;
+  const isThisBookNarrated = useNarrationState((state) => state.bookId === bookId);
   return (
     <PlayerFrame>
-      {narratedBookId === bookId ? (
+      {isThisBookNarrated ? (
         <BookControls />
       ) : (
         <>
@@ -61,7 +60,7 @@ function BookControls() {
       <PlayPauseButton />
       <IconButton icon={SkipForward} label={labels.next} onPress={() => narration.skipSentence(1)} />
       <View style={[styles.sideGroup, styles.endGroup]}>
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" numberOfLines={1} style={styles.percent}>
           {percentText}
         </AppText>
         <StopButton />
@@ -72,6 +71,7 @@ function BookControls() {
 }
 
 const styles = StyleSheet.create({
-  sideGroup: { flex: 1, minWidth: 104, flexDirection: 'row', alignItems: 'center' },
+  sideGroup: { flex: 1, minWidth: 2 * VALUE_BUTTON_MIN_WIDTH, flexDirection: 'row', alignItems: 'center' },
   endGroup: { minWidth: 0, justifyContent: 'flex-end' },
+  percent: { flexShrink: 1 },
 });

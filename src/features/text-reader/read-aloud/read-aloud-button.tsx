@@ -7,7 +7,7 @@ import { mediaLabels, readAloudStrings } from '../../../ui/strings/read-aloud';
 import { useSession } from '../session/session-context';
 import { useNarrationState } from './use-narration-state';
 
-export function ReadAloudButton({ onStart }: { onStart?: () => void }) {
+export function ReadAloudButton({ onStart }: { onStart: () => void }) {
   const strings = useStrings(readAloudStrings);
   const { narration } = useServices();
   const { bookId } = useSession();
@@ -15,7 +15,7 @@ export function ReadAloudButton({ onStart }: { onStart?: () => void }) {
 
   function startReading() {
     narration.start(bookId, mediaLabels);
-    onStart?.();
+    onStart();
   }
 
   return (

@@ -20,7 +20,7 @@ export function SleepTimerButton() {
   return (
     <>
       {match(timer)
-        .with({ kind: 'off' }, () => <ValueButton {...buttonProps} value={undefined} />)
+        .with({ kind: 'off' }, () => <ValueButton {...buttonProps} value={strings.idleTimer} />)
         .with({ kind: 'chapter' }, () => (
           <ValueButton {...buttonProps} color="accent" value={strings.chapterTimer} />
         ))

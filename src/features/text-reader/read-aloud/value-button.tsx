@@ -5,6 +5,7 @@ import { Icon, type IconGlyph } from '../../../ui/controls/icon';
 import { useTheme } from '../../../ui/theme/theme-context';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
 
+export const VALUE_BUTTON_MIN_WIDTH = TOUCH_TARGET_SIZE + SPACING.sm;
 const COMPACT_ICON_SIZE = 18;
 /** With larger text, the icon and the value would outgrow the bar. */
 const MAX_FONT_SCALE = 1.4;
@@ -12,7 +13,7 @@ const MAX_FONT_SCALE = 1.4;
 interface ValueButtonProps {
   icon: IconGlyph;
   label: string;
-  value: string | undefined;
+  value: string;
   color?: TextColor;
   onPress: () => void;
 }
@@ -28,19 +29,17 @@ export function ValueButton({ icon, label, value, color, onPress }: ValueButtonP
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, pressed && { backgroundColor: theme.fill }]}
     >
-      <Icon glyph={icon} color={color} size={value === undefined ? undefined : COMPACT_ICON_SIZE} />
-      {value !== undefined && (
-        <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      <Icon glyph={icon} color={color} size={COMPACT_ICON_SIZE} />
+      <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
+        {value}
+      </AppText>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: TOUCH_TARGET_SIZE + SPACING.sm,
+    minWidth: VALUE_BUTTON_MIN_WIDTH,
     height: TOUCH_TARGET_SIZE,
     borderRadius: RADIUS.control,
     alignItems: 'center',
