@@ -22,6 +22,8 @@ export interface BlockStyle {
   insetLeft: number;
   /** A list marker or an indent, drawn before the first line. React Native has no text-indent. */
   indentText: string;
+  /** A list marker to draw in the inset, left of the first line. */
+  hangingMarker: string | null;
 }
 
 const HEADING_SCALES = [1.4, 1.25, 1.15, 1.05];
@@ -29,6 +31,11 @@ const MAX_CENTERED_HEADING_LEVEL = 3;
 const MAX_HEADING_LINE_SPACING = 1.5;
 const MAX_INSET_FRACTION = 0.35;
 const HANGUL_PATTERN = /[가-힣]/;
+/** Text whose first letter is Hebrew or Arabic. */
+const RIGHT_TO_LEFT_PATTERN = /^[^A-Za-z]{0,8}[\u0590-\u06FF]/;
+const LIST_MARKER_EM = 0.75;
+/** Distinguishes a new line of verse from a wrapped one. */
+const VERSE_LINE_GAP_EM = 0.3;
 const EM_SPACE = '\u2003';
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -39,21 +46,24 @@ export function getBlockStyle(paragraph: Paragraph, metrics: LayoutMetrics): Blo
   const lineSpacing = isHeading
     ? Math.min(metrics.lineSpacing, MAX_HEADING_LINE_SPACING)
     : metrics.lineSpacing;
-  const insetLeft = Math.round(
-    Math.min((format.indentLevel ?? 0) * metrics.size, metrics.width * MAX_INSET_FRACTION),
-  );
+  const insetEm = (format.indentLevel ?? 0) + (format.kind === 'list-item' ? LIST_MARKER_EM : 0);
+  const insetLeft = Math.round(Math.min(insetEm * metrics.size, metrics.width * MAX_INSET_FRACTION));
+  // On a phone, 'auto' alignment follows the direction of the UI and not that of the text.
+  const isRightToLeft = RIGHT_TO_LEFT_PATTERN.test(paragraph.text);
+  const hangingMarker = !isRightToLeft && startsBlock(paragraph) ? (format.marker ?? null) : null;
   const isCentered =
     (isHeading && (format.headingLevel ?? 1) <= MAX_CENTERED_HEADING_LEVEL) || format.kind === 'caption';
   return {
     insetLeft,
-    indentText: getIndentText(paragraph, metrics),
+    indentText: hangingMarker ? '' : getIndentText(paragraph, metrics),
+    hangingMarker,
     text: {
       fontFamily: format.kind === 'preformatted' ? metrics.monospaceFamily : metrics.fontFamily,
       fontSize,
       fontWeight: isHeading ? getBoldWeight(metrics.weight) : toFontWeight(metrics.weight),
       letterSpacing: metrics.letterSpacing,
       lineHeight: Math.round(fontSize * lineSpacing),
-      textAlign: format.alignment ?? (isCentered ? 'center' : 'auto'),
+      textAlign: format.alignment ?? (isCentered ? 'center' : isRightToLeft ? 'right' : 'auto'),
       width: metrics.width - insetLeft,
       includeFontPadding: false,
       wordBreak: HANGUL_PATTERN.test(paragraph.text) ? 'keep-all' : 'normal',
@@ -80,10 +90,13 @@ export function getSpaceBetween(previous: Paragraph, next: Paragraph, metrics: L
   const lineHeight = Math.round(metrics.size * metrics.lineSpacing);
   if (next.startsPage) return lineHeight;
   const isHeadingEdge = (previous.format.kind === 'heading') !== (next.format.kind === 'heading');
+  const isInsideCode = previous.format.kind === 'preformatted' && next.format.kind === 'preformatted';
+  const sceneSpace = isInsideCode ? 0 : lineHeight;
   return match(next.breakBefore)
-    .with('none', 'line', () => 0)
+    .with('none', () => 0)
+    .with('line', () => (next.format.kind === 'verse' ? Math.round(metrics.size * VERSE_LINE_GAP_EM) : 0))
     .with('paragraph', () => metrics.paragraphSpacing + (isHeadingEdge ? metrics.size : 0))
-    .with('scene', () => metrics.paragraphSpacing + (isHeadingEdge ? metrics.size : lineHeight))
+    .with('scene', () => metrics.paragraphSpacing + (isHeadingEdge ? metrics.size : sceneSpace))
     .exhaustive();
 }
 

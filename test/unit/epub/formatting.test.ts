@@ -75,6 +75,12 @@ describe('style sheets', () => {
     expect((await parseBody('<p>a</p><p class="x">b\nc</p>', css)).text).toBe(expectedText);
   });
 
+  test('applies a descendant selector only inside its ancestor, over less specific rules', async () => {
+    const css = '.letter p { text-align: right } p { text-align: center }';
+    const section = await parseBody('<div class="letter"><div><p>a</p></div></div><p>b</p>', css);
+    expect(describeBlocks(section).map(({ alignment }) => alignment)).toEqual(['right', 'center']);
+  });
+
   test('follows imports, also circular ones', async () => {
     const source = await openBook({
       chapters: [{ head: '<style>@import url("css/a.css");</style>', body: '<p class="x">text</p>' }],

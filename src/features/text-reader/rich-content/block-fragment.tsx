@@ -1,7 +1,7 @@
 import { match } from 'ts-pattern';
 
 import { TextFragment } from '../content/text-fragment';
-import { CodeBackground, QuoteBar, RowDivider, Rule } from './decorations';
+import { CodeBackground, ListMarker, QuoteBar, RowDivider, Rule } from './decorations';
 import type { FragmentProps } from './fragment-props';
 import { ImageFragment } from './image-fragment';
 
@@ -20,6 +20,7 @@ export function BlockFragment(props: FragmentProps) {
   return (
     <>
       {decoration}
+      {props.fragment.block.style.hangingMarker !== null && <ListMarker {...props} />}
       <TextFragment {...props} />
     </>
   );

@@ -1,15 +1,33 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { startsBlock } from '../../../core/layout/block-style';
 import { getDisplayRange, sumLineHeights } from '../../../core/layout/page';
+import { PARAGRAPH_TEXT_PROPS } from '../../../core/ports/line-measurer';
 import { useTheme } from '../../../ui/theme/theme-context';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { FragmentProps } from './fragment-props';
+
+/** Wider than the inset, so that a long number extends into the page margin instead of wrapping. */
+const MARKER_WIDTH_EM = 5;
+const MARKER_GAP_EM = 0.4;
 
 export function Rule({ fragment }: FragmentProps) {
   const theme = useTheme();
   const top = fragment.top + sumLineHeights(fragment.lines) / 2;
   return <View role="separator" style={[styles.rule, { top, backgroundColor: theme.muted }]} />;
+}
+
+export function ListMarker({ fragment, metrics }: FragmentProps) {
+  const theme = useTheme();
+  const { hangingMarker, insetLeft, text: textStyle } = fragment.block.style;
+  if (getDisplayRange(fragment.lines).start > 0) return null;
+  const width = MARKER_WIDTH_EM * metrics.size;
+  const frame = { top: fragment.top, left: insetLeft - MARKER_GAP_EM * metrics.size - width, width };
+  return (
+    <Text {...PARAGRAPH_TEXT_PROPS} style={[textStyle, styles.listMarker, frame, { color: theme.text }]}>
+      {hangingMarker}
+    </Text>
+  );
 }
 
 /** Extends halfway into the space around the paragraph, so that the bars of one quotation meet. */
@@ -47,6 +65,7 @@ export function CodeBackground({ fragment, metrics }: FragmentProps) {
 
 const styles = StyleSheet.create({
   rule: { position: 'absolute', left: '40%', width: '20%', height: StyleSheet.hairlineWidth },
+  listMarker: { position: 'absolute', textAlign: 'right' },
   quoteBar: { position: 'absolute', width: 2 },
   rowDivider: { position: 'absolute', right: 0, height: StyleSheet.hairlineWidth },
   codeBackground: { position: 'absolute', right: -SPACING.xs },

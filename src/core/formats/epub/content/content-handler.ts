@@ -27,11 +27,12 @@ const GLYPH_IMAGE_CLASS_PATTERN = /gaiji|drop-?cap|initial/i;
 
 interface OpenElement {
   name: string;
+  scope: string;
   context: ElementContext;
   anchor: Anchor | null;
 }
 
-const ROOT_ELEMENT: OpenElement = { name: '', context: ROOT_CONTEXT, anchor: null };
+const ROOT_ELEMENT: OpenElement = { name: '', scope: '', context: ROOT_CONTEXT, anchor: null };
 const HIDDEN_STYLE: ElementStyle = { display: 'none' };
 
 /**
@@ -61,16 +62,20 @@ export class ContentHandler implements Partial<Handler> {
       throw new AppError('corrupt-file', `element depth in "${this.path}" exceeds ${MAX_ELEMENT_DEPTH}`);
     }
     const name = getLocalName(qualifiedName);
-    const style = NON_CONTENT_TAGS.has(name) ? HIDDEN_STYLE : this.styles.resolveStyle(name, attributes);
+    const { style, scope } = this.styles.resolveStyle(name, attributes, this.element.scope);
     const link = name === 'a' ? createLink(this.path, attributes) : null;
-    const context = deriveContext(this.element.context, style, link);
+    const context = deriveContext(
+      this.element.context,
+      NON_CONTENT_TAGS.has(name) ? HIDDEN_STYLE : style,
+      link,
+    );
     this.applyBoundary(context);
     if (style.hasSpaceAbove && context.boundary === 'block') this.flow.requestBlankLine();
 
     if (name === 'a' && attributes.name) this.buffer.beginAnchor(decodePercentEscapes(attributes.name));
     const anchor = attributes.id ? this.buffer.beginAnchor(decodePercentEscapes(attributes.id)) : null;
     this.ancestors.push(this.element);
-    this.element = { name, context, anchor };
+    this.element = { name, scope, context, anchor };
     this.handleStartTag(name, attributes, context);
   }
 

@@ -7,31 +7,35 @@ const SIMPLE_SELECTOR_PATTERN = /^([a-z][a-z\d]*)?(\.[^\s.#:[>+~]+)?$/i;
 const MIN_BOLD_WEIGHT = 600;
 const MIN_SCENE_BREAK_MARGIN_EM = 1.5;
 
-/** The rules of a style sheet that have a simple selector and affect an `ElementStyle`. Plain JSON data. */
+/**
+ * The rules of a style sheet that affect an `ElementStyle`, and whose selector is one simple selector or a
+ * descendant selector of two. Plain JSON data.
+ */
 export interface StyleSheet {
   importHrefs: string[];
   stylesBySelector: Record<string, ElementStyle>;
+  /** The first part of each descendant selector. */
+  ancestorSelectors: string[];
 }
 
-/** Rules inside at-rules are ignored: they target print or particular devices. */
 export function parseStyleSheet(css: string): StyleSheet {
   const source = css.replace(COMMENT_PATTERN, '');
   const stylesBySelector: Record<string, ElementStyle> = {};
-  let depth = 0;
-  for (const segment of source.split('}')) {
-    const [prelude = '', ...bodies] = segment.split('{');
-    const style = depth === 0 && bodies.length === 1 ? parseDeclarations(bodies.join('')) : {};
-    depth = Math.max(depth + bodies.length - 1, 0);
+  const ancestorSelectors = new Set<string>();
+  for (const { selectorList, declarations } of listTopLevelRules(source)) {
+    const style = parseDeclarations(declarations);
     if (Object.keys(style).length === 0) continue;
-    // Statements such as @charset and @import end with a semicolon and precede the selector list.
-    for (const selector of listSimpleSelectors(prelude.slice(prelude.lastIndexOf(';') + 1))) {
-      stylesBySelector[selector] = { ...stylesBySelector[selector], ...style };
+    for (const parts of selectorList.split(',').map(parseSelector)) {
+      const [ancestor, descendant] = parts;
+      if (!ancestor) continue;
+      if (descendant) ancestorSelectors.add(ancestor);
+      const selector = parts.join(' ');
+      const selectorStyle = selector.includes('.') ? style : restrictTagRule(style);
+      stylesBySelector[selector] = { ...stylesBySelector[selector], ...selectorStyle };
     }
   }
-  return {
-    importHrefs: Array.from(source.matchAll(IMPORT_PATTERN), ([, href = '']) => href),
-    stylesBySelector,
-  };
+  const importHrefs = Array.from(source.matchAll(IMPORT_PATTERN), ([, href = '']) => href);
+  return { importHrefs, stylesBySelector, ancestorSelectors: [...ancestorSelectors] };
 }
 
 /** Parses the body of a rule, or a `style` attribute. */
@@ -45,12 +49,41 @@ export function parseDeclarations(declarations: string): ElementStyle {
   return style;
 }
 
-function listSimpleSelectors(selectorList: string): string[] {
-  return selectorList.split(',').flatMap((selector) => {
-    const [matchedText, tagName = '', classSelector = ''] =
-      SIMPLE_SELECTOR_PATTERN.exec(selector.trim()) ?? [];
-    return matchedText ? [tagName.toLowerCase() + classSelector] : [];
-  });
+/** Rules inside at-rules are left out: they target print or particular devices. */
+function listTopLevelRules(css: string): { selectorList: string; declarations: string }[] {
+  const rules = [];
+  let depth = 0;
+  for (const segment of css.split('}')) {
+    const [prelude = '', ...bodies] = segment.split('{');
+    // Statements such as @charset and @import end with a semicolon and precede the selector list.
+    const selectorList = prelude.slice(prelude.lastIndexOf(';') + 1);
+    if (depth === 0 && bodies.length === 1) rules.push({ selectorList, declarations: bodies.join('') });
+    depth = Math.max(depth + bodies.length - 1, 0);
+  }
+  return rules;
+}
+
+/** Returns the one or two simple selectors of `selector`, with lower-case tags; none if it is unsupported. */
+function parseSelector(selector: string): string[] {
+  const parts = selector
+    .trim()
+    .split(/\s+/)
+    .map((part) => {
+      const [, tagName = '', classSelector = ''] = SIMPLE_SELECTOR_PATTERN.exec(part) ?? [];
+      return tagName.toLowerCase() + classSelector;
+    });
+  return parts.length > 2 || parts.includes('') ? [] : parts;
+}
+
+/**
+ * A rule without a class never hides text, because unsupported selectors may override it. Its margin applies
+ * to every such element, so it marks no scene break.
+ */
+function restrictTagRule(style: ElementStyle): ElementStyle {
+  const restrictedStyle = { ...style };
+  if (style.display === 'none') delete restrictedStyle.display;
+  delete restrictedStyle.hasSpaceAbove;
+  return restrictedStyle;
 }
 
 function parseDeclaration(property: string, value: string): ElementStyle | null {
