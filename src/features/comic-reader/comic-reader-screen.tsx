@@ -1,6 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import Settings2 from 'lucide-react-native/icons/settings-2';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/controls/icon-button';
@@ -10,11 +10,13 @@ import type { ScreenProps } from '../../ui/routes';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { useStrings } from '../../ui/strings/language-context';
 import { readerStrings } from '../../ui/strings/reader';
+import { BookmarkButton } from './bars/bookmark-button';
 import { BottomBar } from './bars/bottom-bar';
 import { JumpReturn } from './bars/jump-return';
 import { ComicContent } from './content/comic-content';
 import { useComicSession, useComicState } from './session/session-context';
 import { ComicSessionProvider } from './session/session-provider';
+import { ContentsSheet } from './sheets/contents-sheet';
 import { DisplaySheet } from './sheets/display-sheet';
 
 type SheetName = 'contents' | 'display';
@@ -34,11 +36,20 @@ export function ComicReaderScreen(props: ComicReaderScreenProps) {
 
 function ComicReader({ navigation, endOfBookOffer }: ComicReaderScreenProps) {
   const strings = useStrings(readerStrings);
-  const { book } = useComicSession();
+  const { book, store } = useComicSession();
   const isAtEnd = useComicState((state) => state.isAtEnd);
   const [areBarsVisible, setAreBarsVisible] = useState(false);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  // A turn or a scroll hides the bars. A jump leaves them, because the slider may be used again.
+  useEffect(
+    () =>
+      store.subscribe(({ position, hasMovedSinceJump }, previous) => {
+        if (hasMovedSinceJump && position !== previous.position) setAreBarsVisible(false);
+      }),
+    [store],
+  );
 
   function showSheet(name: SheetName) {
     setAreBarsVisible(false);
@@ -50,7 +61,6 @@ function ComicReader({ navigation, endOfBookOffer }: ComicReaderScreenProps) {
       <ComicContent
         areBarsVisible={areBarsVisible}
         isCovered={openSheet !== null}
-        onTurn={() => setAreBarsVisible(false)}
         onToggleBars={() => setAreBarsVisible((isVisible) => !isVisible)}
       />
       <ReaderChrome
@@ -63,6 +73,7 @@ function ComicReader({ navigation, endOfBookOffer }: ComicReaderScreenProps) {
               label={strings.displaySettings}
               onPress={() => showSheet('display')}
             />
+            <BookmarkButton />
           </ScreenHeader>
         }
         bottomBar={<BottomBar />}
@@ -71,6 +82,7 @@ function ComicReader({ navigation, endOfBookOffer }: ComicReaderScreenProps) {
         {isAtEnd && endOfBookOffer}
         <JumpReturn areBarsVisible={areBarsVisible} />
       </ReaderChrome>
+      {openSheet === 'contents' && <ContentsSheet onClose={closeSheet} />}
       {openSheet === 'display' && <DisplaySheet onClose={closeSheet} />}
     </View>
   );

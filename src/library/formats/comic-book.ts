@@ -3,10 +3,10 @@ import { AppError } from '../../core/errors';
 import { readChunks, withFileSource } from '../../core/files/byte-sources';
 import { declaresRightToLeft } from '../../core/formats/comic/comic-info';
 import { hasImageExtension, isMetadataName } from '../../core/formats/comic/entry-names';
-import { listEpisodes, type Episode } from '../../core/formats/comic/episodes';
+import { listEpisodes, toChapterEntry, type Episode } from '../../core/formats/comic/episodes';
 import { sortInPageOrder } from '../../core/formats/comic/page-order';
 import { scanPageEntries, type ScannedEntry } from '../../core/formats/comic/page-scan';
-import { assignSpreadIndexes, chooseReadingMode } from '../../core/formats/comic/page-shapes';
+import { chooseReadingMode, createSpreadCounter } from '../../core/formats/comic/page-shapes';
 import type { ZipEntry } from '../../core/formats/zip/zip-directory';
 import { readEntryChunks } from '../../core/formats/zip/zip-entry-reader';
 import { createZipWriter } from '../../core/formats/zip/zip-writer';
@@ -14,8 +14,8 @@ import { LIMITS } from '../../core/limits';
 import { formatComicLocator } from '../../core/locator';
 import type { ByteSink, ByteSource, ExternalFile } from '../../core/ports/files';
 import { splitIntoBatches } from '../../store/batches';
+import { insertChapters } from '../../store/queries/chapters';
 import { insertComicPages } from '../../store/queries/comic-pages';
-import { chapters } from '../../store/schema/chapters';
 import type { ComicPage } from '../../store/schema/comic-pages';
 import type { LibraryContext } from '../context';
 import { storeCoverThumbnail } from '../images/cover-thumbnail';
@@ -98,15 +98,8 @@ async function createAnalysis(
   options: AnalysisOptions,
 ): Promise<BookAnalysis> {
   const { bookId, checkpoint } = options;
-  const pageRows = createPageRows(bookId, pages);
-  const episodeRows = episodes.map((episode, index) => ({
-    bookId,
-    index,
-    title: episode.title,
-    startOffset: episode.pageIndex,
-    progress: episode.pageIndex / pages.length,
-    depth: 0,
-  }));
+  const pageRows = await createPageRows(pages, options);
+  const chapters = episodes.map((episode) => toChapterEntry(episode, pages.length));
   return {
     title,
     fields: {
@@ -121,19 +114,36 @@ async function createAnalysis(
         await insertComicPages(orm, batch);
         await checkpoint();
       }
-      for (const batch of splitIntoBatches(episodeRows)) await orm.insert(chapters).values(batch);
+      await insertChapters(orm, bookId, chapters);
     },
   };
 }
 
-function createPageRows(bookId: string, pages: readonly ScannedEntry[]): ComicPage[] {
-  return assignSpreadIndexes(
-    pages.map(({ entry, image }, index) => {
-      const { type, width, height } = image ?? PLACEHOLDER_IMAGE;
-      const { name, isEncrypted: _isEncrypted, ...location } = entry;
-      return { bookId, index, imagePath: name, imageType: type, width, height, ...location };
-    }),
-  );
+async function createPageRows(
+  pages: readonly ScannedEntry[],
+  { bookId, checkpoint }: AnalysisOptions,
+): Promise<ComicPage[]> {
+  const assignSpreadIndex = createSpreadCounter();
+  const rows: ComicPage[] = [];
+  for (const { entry, image } of pages) {
+    const { type, width, height } = image ?? PLACEHOLDER_IMAGE;
+    rows.push({
+      bookId,
+      index: rows.length,
+      imagePath: entry.name,
+      imageType: type,
+      width,
+      height,
+      spreadIndex: assignSpreadIndex({ width, height }),
+      headerOffset: entry.headerOffset,
+      compressedSize: entry.compressedSize,
+      uncompressedSize: entry.uncompressedSize,
+      compressionMethod: entry.compressionMethod,
+      crc32: entry.crc32,
+    });
+    await checkpoint();
+  }
+  return rows;
 }
 
 async function storeCover(

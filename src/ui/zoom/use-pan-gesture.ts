@@ -29,11 +29,13 @@ export function usePanGesture({ transform, layout, overflowY, onEdgeSwipe }: Pan
   const distanceX = useSharedValue(0);
   const distanceY = useSharedValue(0);
   const startX = useSharedValue(0);
+  // The reaction can run once more after the momentum stops, which would cancel an animation of `transform`.
+  const isPanning = useSharedValue(false);
 
   useAnimatedReaction(
     () => ({ x: distanceX.get(), y: distanceY.get() }),
     (distance, previous) => {
-      if (previous === null || (distance.x === previous.x && distance.y === previous.y)) return;
+      if (previous === null || !isPanning.get()) return;
       const { scale, x, y } = transform.get();
       const requested = { scale, x: x + distance.x - previous.x, y: y + distance.y - previous.y };
       const constrained = constrainTransform(requested, layout);
@@ -44,6 +46,7 @@ export function usePanGesture({ transform, layout, overflowY, onEdgeSwipe }: Pan
 
   function stopMomentum() {
     'worklet';
+    isPanning.set(false);
     cancelAnimation(distanceX);
     cancelAnimation(distanceY);
   }
@@ -51,7 +54,10 @@ export function usePanGesture({ transform, layout, overflowY, onEdgeSwipe }: Pan
   const pan = Gesture.Pan()
     .maxPointers(1)
     .onBegin(stopMomentum)
-    .onStart(() => startX.set(transform.get().x))
+    .onStart(() => {
+      isPanning.set(true);
+      startX.set(transform.get().x);
+    })
     .onChange((event) => {
       distanceX.set(distanceX.get() + event.changeX);
       distanceY.set(distanceY.get() + event.changeY);

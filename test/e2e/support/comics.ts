@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getBookCard, getButton, importFiles, launchApp, pressBarButton } from './app';
+import { dragTouches, getBookCard, getButton, importFiles, launchApp, pressBarButton } from './app';
 
 export function getComicPage(page: Page): Locator {
   return page.getByTestId('comic-page');
@@ -64,4 +64,13 @@ export function getBounds(locator: Locator) {
 
 export async function expectBounds(locator: Locator, expected: Record<string, number>): Promise<void> {
   await expect.poll(() => getBounds(locator), { intervals: [50] }).toMatchObject(expected);
+}
+
+/** Spreads two fingers about the centre of the screen, and waits until the page has grown. */
+export async function pinchOut(page: Page): Promise<void> {
+  await dragTouches(page, [
+    { from: { x: 195, y: 362 }, to: { x: 195, y: 272 } },
+    { from: { x: 195, y: 482 }, to: { x: 195, y: 572 } },
+  ]);
+  await expect.poll(async () => (await getBounds(getComicPage(page))).width).toBeGreaterThan(550);
 }

@@ -1,3 +1,5 @@
+import type { ChapterEntry } from '../../text/text-source';
+import { parseHeadingForm } from '../txt/headings/heading-forms';
 import { parseEntryName } from './entry-names';
 
 export interface Episode {
@@ -23,6 +25,12 @@ export function listEpisodes(pageNames: readonly string[]): Episode[] {
   return directories
     .filter(({ names }) => names.length > sharedDepth)
     .map(({ names, pageIndex }) => ({ title: names.slice(sharedDepth).join(' / '), pageIndex }));
+}
+
+/** Episodes are stored as chapters whose `startOffset` is a page index. */
+export function toChapterEntry({ title, pageIndex }: Episode, pageCount: number): ChapterEntry {
+  const number = parseHeadingForm(title.trim())?.number ?? null;
+  return { title, startOffset: pageIndex, progress: pageIndex / pageCount, depth: 0, number };
 }
 
 /** Returns the length of the longest prefix that all of `paths` share. */

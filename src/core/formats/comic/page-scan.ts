@@ -7,7 +7,7 @@ import type { ZipEntry } from '../zip/zip-directory';
 import { readEntryPrefix } from '../zip/zip-entry-reader';
 
 /** Headers are read in groups, so that the latencies of their reads overlap. */
-const CONCURRENT_READ_COUNT = 16;
+const CONCURRENT_READ_COUNT = 8;
 
 export interface ScannedEntry {
   entry: ZipEntry;

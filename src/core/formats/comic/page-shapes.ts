@@ -23,19 +23,21 @@ export function chooseReadingMode(pageSizes: readonly Size[], isRightToLeft: boo
   return isRightToLeft ? 'manga' : 'paged';
 }
 
-/** Numbers the two-page spreads. The cover, wide pages and tall strips each have one to themselves. */
-export function assignSpreadIndexes<Page extends Size>(
-  pages: readonly Page[],
-): (Page & { spreadIndex: number })[] {
+/**
+ * Creates a function that takes each page in order and returns the index of its two-page spread.
+ * The cover, wide pages and tall strips each have a spread to themselves.
+ */
+export function createSpreadCounter(): (pageSize: Size) => number {
   let spreadIndex = -1;
   let isSpreadOpen = false;
-  return pages.map((page, pageIndex) => {
-    const isPairable = pageIndex > 0 && page.width <= page.height && !isTallStrip(page);
+  return (pageSize) => {
+    const isCover = spreadIndex === -1;
+    const isPairable = !isCover && pageSize.width <= pageSize.height && !isTallStrip(pageSize);
     const completesSpread = isPairable && isSpreadOpen;
     if (!completesSpread) spreadIndex += 1;
     isSpreadOpen = isPairable && !completesSpread;
-    return { ...page, spreadIndex };
-  });
+    return spreadIndex;
+  };
 }
 
 function getHeightToWidth({ width, height }: Size): number {

@@ -7,7 +7,6 @@ import { match } from 'ts-pattern';
 import { isTallStrip } from '../../../core/formats/comic/page-shapes';
 import { fitSpread } from '../../../core/formats/comic/spread-layout';
 import { getTapDirection, type TurnDirection } from '../../../core/tap-zones';
-import { getSpreadIndex, selectSpreadPages } from '../../../library/comics/comic-page-list';
 import { useReaderPrefs, useServices } from '../../../library/services-context';
 import { useToast } from '../../../ui/overlays/toast-context';
 import { PageTurnButtons } from '../../../ui/reader/page-turn-buttons';
@@ -15,7 +14,7 @@ import { useReaderDeviceControls } from '../../../ui/reader/use-reader-device-co
 import { useScreenSize } from '../../../ui/screen/screen-size';
 import { ZoomView } from '../../../ui/zoom/zoom-view';
 import { useComicSession, useComicState } from '../session/session-context';
-import { useIsTwoPage } from '../session/use-visible-pages';
+import { useIsTwoPage, useSpreadPages } from '../session/use-visible-pages';
 import { PageIndicator } from './page-indicator';
 import { PagedView } from './paged-view';
 import { getStripSize, TileStrip, type TileStripHandle } from './tile-strip';
@@ -27,21 +26,19 @@ interface ComicContentProps {
   areBarsVisible: boolean;
   /** Whether a sheet is open over the pages. */
   isCovered: boolean;
-  onTurn: () => void;
   onToggleBars: () => void;
 }
 
 /** The pages in the book's reading mode, and the gestures and keys that move through them. */
-export function ComicContent({ areBarsVisible, isCovered, onTurn, onToggleBars }: ComicContentProps) {
+export function ComicContent({ areBarsVisible, isCovered, onToggleBars }: ComicContentProps) {
   const { platform } = useServices();
   const { showError } = useToast();
   const session = useComicSession();
   const prefs = useReaderPrefs(session.book.id);
   const readingMode = useComicState((state) => state.readingMode);
   const jumpCount = useComicState((state) => state.jumpCount);
-  const nearbyPages = useComicState((state) => state.nearbyPages);
   const isTwoPage = useIsTwoPage();
-  const spreadIndex = useComicState((state) => getSpreadIndex(state.page, isTwoPage));
+  const spreadPages = useSpreadPages();
   const screenSize = useScreenSize();
   const insets = useSafeAreaInsets();
   const stripRef = useRef<TileStripHandle>(null);
@@ -54,17 +51,15 @@ export function ComicContent({ areBarsVisible, isCovered, onTurn, onToggleBars }
     // A webtoon scrolls under the home bar, as a list does.
     height: screenSize.height - insets.top - (isWebtoon ? 0 : insets.bottom),
   };
-  const spreadPages = selectSpreadPages(nearbyPages, spreadIndex, isTwoPage);
   const isScrolling = isWebtoon || spreadPages.some(isTallStrip);
 
   function turnPage(direction: TurnDirection) {
-    onTurn();
     if (!isWebtoon) session.turnPage(direction, isTwoPage).catch(showError);
   }
 
   function scrollOrTurnPage(direction: TurnDirection) {
-    if (stripRef.current?.scrollScreen(direction)) onTurn();
-    else turnPage(direction);
+    const hasScrolled = stripRef.current?.scrollScreen(direction);
+    if (!hasScrolled) turnPage(direction);
   }
 
   function handleTap({ x }: { x: number }) {
@@ -102,7 +97,7 @@ export function ComicContent({ areBarsVisible, isCovered, onTurn, onToggleBars }
         <ZoomView
           viewportSize={viewportSize}
           contentSize={isScrolling ? getStripSize(viewportSize) : fitSpread(spreadPages, viewportSize)}
-          resetKey={[readingMode, jumpCount, isWebtoon ? null : spreadIndex].join()}
+          resetKey={[readingMode, jumpCount, isWebtoon ? null : spreadPages[0]?.index].join()}
           overflowY={panDistance}
           immediateTapMargin={IMMEDIATE_TAP_FRACTION * viewportSize.width}
           onTap={handleTap}
