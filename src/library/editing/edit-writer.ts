@@ -1,7 +1,7 @@
 import type { TaskOptions } from '../../core/async/checkpoint';
 import { findFloorIndex } from '../../core/binary-search';
 import { formatTextLocator, parseTextLocator } from '../../core/locator';
-import { remapOffset } from '../../core/text/editing/edit-merging';
+import { remapOffset, type Affinity } from '../../core/text/editing/edit-merging';
 import { comparePositions } from '../../core/text/positions';
 import { splitIntoBatches } from '../../store/batches';
 import type { Orm } from '../../store/database';
@@ -41,19 +41,21 @@ export async function writeEdits(
     const updates = await planUpdates(current, (fraction) =>
       options?.onProgress?.(fraction * PLANNING_FRACTION),
     );
-    const remap = (position: StoredPosition) => remapPosition(current, updates, position);
+    // Text typed at the top of the page must come into view, while a bookmark stays on its own text.
+    const remapReadingPosition = (position: StoredPosition) =>
+      remapPosition(current, updates, position, 'before-insertion');
     await database.runTransaction(async (orm) => {
       await writeUpdates(orm, updates, options);
       for (const bookmark of await listBookmarks(orm, bookId)) {
-        const { locator } = remap(bookmark);
+        const { locator } = remapPosition(current, updates, bookmark, 'after-insertion');
         if (locator !== bookmark.locator) await updateBookmarkLocator(orm, bookmark.id, locator);
       }
       await updateBook(orm, bookId, {
         hasEdits: await hasPageEdits(orm, bookId),
-        lastLocator: remap(getReadingPosition(await getBook(orm, bookId))).locator,
+        lastLocator: remapReadingPosition(getReadingPosition(await getBook(orm, bookId))).locator,
       });
     });
-    session.remapPositions(remap);
+    session.remapPositions(remapReadingPosition);
   }, isAnchorAtPageStart);
 
   const { bookId } = session;
@@ -87,13 +89,18 @@ function remapPosition(
   { book, document }: BookDocument,
   updates: readonly SectionUpdate[],
   position: StoredPosition,
+  affinity: Affinity,
 ): StoredPosition {
   if (position.encoding !== book.encoding) return position;
   const { sourceOffset, replacementOffset } = parseTextLocator(position.locator);
   const update = updates[findFloorIndex(updates, sourceOffset, ({ baseOffset }) => baseOffset)];
   if (!update || sourceOffset > update.endOffset) return position;
 
-  const remapped = remapOffset(update, { offset: sourceOffset - update.baseOffset, replacementOffset });
+  const remapped = remapOffset(
+    update,
+    { offset: sourceOffset - update.baseOffset, replacementOffset },
+    affinity,
+  );
   const locator = formatTextLocator(document.source.format, {
     sourceOffset: update.baseOffset + remapped.offset,
     replacementOffset: remapped.replacementOffset,

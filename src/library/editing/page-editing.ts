@@ -6,6 +6,8 @@ import { writeEdits } from './edit-writer';
 import { planChanges } from './section-update';
 
 export async function loadPageDraft(session: TextSession): Promise<PageDraft> {
+  // This also waits for a running undo, which would make the draft stale.
+  await session.flushPosition();
   const range = await waitForVisibleRange(session);
   return createPageDraft(session.store.getState().document, range);
 }

@@ -1,3 +1,4 @@
+import { AppError } from '../../core/errors';
 import { createId } from '../../core/ids';
 import { mergeChanges, type EditTransition } from '../../core/text/editing/edit-merging';
 import type { SectionChanges } from '../../core/text/editing/edited-book';
@@ -41,6 +42,9 @@ export async function planChanges(
   const { book } = current;
   const { source } = section;
   const previousEdits = await listSectionEdits(orm, book, source);
+  if (applyChanges(source.text, previousEdits) !== section.text) {
+    throw new AppError('unexpected', `the edits of section ${source.index} changed after its text was read`);
+  }
   const mergedEdits = mergeChanges(section.text, previousEdits, changes);
   const insertedEdits = mergedEdits.flatMap((mergedEdit) => {
     const restorableRows =

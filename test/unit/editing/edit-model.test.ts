@@ -171,5 +171,5 @@ test('after random edits, replacements and undos, the export and every stored po
       }
     },
   );
-  await fc.assert(property, { numRuns: Number(process.env.RUNS ?? 25) });
+  await fc.assert(property, { numRuns: 25 });
 });

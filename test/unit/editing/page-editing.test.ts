@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { sql } from 'drizzle-orm';
 
+import { savePageDraft } from '../../../src/library/editing/page-editing';
 import { updateBook } from '../../../src/store/queries/books';
 import { getChapterTitle } from '../../../src/store/queries/chapters';
 import { chapters, chapterScans } from '../../../src/store/schema/chapters';
@@ -109,6 +110,15 @@ test('leaves the book as it was when the last statement of a write fails', async
   });
   expect(book.getDocument()).toBe(document);
   expect(await listChanges(book)).toEqual([['ship', 'boat']]);
+});
+
+test('refuses a draft whose text has changed since it was loaded', async () => {
+  const book = await openEditableBook(SHORT_TEXT);
+  const staleDraft = await book.loadDraft();
+  await book.replaceAll('keeper', 'old man');
+  await expect(savePageDraft(book.services, book.session, staleDraft, 'Other text.')).rejects.toThrow(
+    'changed',
+  );
 });
 
 test('applies an edit only in the encoding that it was made in', async () => {

@@ -23,6 +23,9 @@ export interface EditTransition {
   isRevert: boolean;
 }
 
+/** Where a position goes when text is typed exactly at it. */
+export type Affinity = 'before-insertion' | 'after-insertion';
+
 /** Edits and changes that overlap or touch. The range is in working offsets. */
 interface Cluster<Edit> extends OffsetRange {
   edits: Edit[];
@@ -57,11 +60,20 @@ export function mergeChanges<Edit extends SectionEdit>(
  * Returns the stored offset that keeps `position` on its text. That is `position` itself wherever possible, so
  * that a position inside replaced text returns to its character when the edit is reverted.
  */
-export function remapOffset(transition: EditTransition, position: OriginalOffset): OriginalOffset {
+export function remapOffset(
+  transition: EditTransition,
+  position: OriginalOffset,
+  affinity: Affinity,
+): OriginalOffset {
   const { previousEdits, nextEdits, changes, isRevert } = transition;
   const { offset, replacementOffset } = position;
   if (isRevert && replacementOffset === 0) return position;
-  const expectedOffset = toWorkingOffset(changes, toWorkingOffset(previousEdits, offset, replacementOffset));
+
+  const previousOffset = toWorkingOffset(previousEdits, offset, replacementOffset);
+  const insertion = changes.find(({ start, end }) => start === previousOffset && end === previousOffset);
+  const skippedLength =
+    insertion && (isRevert || affinity === 'after-insertion') ? insertion.newText.length : 0;
+  const expectedOffset = toWorkingOffset(changes, previousOffset, skippedLength);
   const isStillValid = toWorkingOffset(nextEdits, offset, replacementOffset) === expectedOffset;
   return isStillValid ? position : toOriginalOffset(nextEdits, expectedOffset);
 }

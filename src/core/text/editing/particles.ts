@@ -14,10 +14,10 @@ interface Particle {
 
 const NOTHING = /^$/;
 const ANYTHING = /^/;
-const AUXILIARIES = /^(?:은|는|도|만|의|요|서|선|써|부터|까지|조차|라도|라면)*$/;
+const AUXILIARIES = /^(?:은|는|를|도|만|의|요|서|선|써|부터|까지|조차|라도|라면)*$/;
 const QUOTATION_ENDINGS = /^(?:고|고는|고도|고요|곤|는|는데|니|니까|던|던가|도|든가|든지|며|면|면서|서|야)?$/;
 const NAME_PARTICLES =
-  /^(?:가|는|를|도|의|와|만|네|한테|에게|보다|처럼|하고|까지|부터|조차)(?:서|은|는|도|만|의)*$/;
+  /^(?:가|는|를|도|의|와|만|네|한테|에게|보다|처럼|하고|까지|부터|조차|밖에)(?:서|은|는|도|만|의)*$/;
 /** Particles and forms of the copula that take a leading 이 after a consonant. */
 const COPULA_FORMS =
   '나 나마 나요 란 며 든 든가 든지 여 야말로 다 고 지 지만 죠 면 냐 니 니까 구나 군 잖아 잖아요 거나 던 네요'.split(

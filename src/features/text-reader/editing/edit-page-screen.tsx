@@ -29,11 +29,13 @@ function DraftLoader({ onBack }: { onBack: () => void }) {
   const strings = useStrings(editingStrings);
   const { narration } = useServices();
   const session = useSession();
-  const { showError } = useToast();
+  const { showError, hideToast } = useToast();
   // Reading aloud would turn the page under the editor.
   useEffect(() => {
     narration.pause().catch(showError);
   }, [narration, showError]);
+  // A toast's Undo would change the text under the editor.
+  useEffect(() => hideToast(), [hideToast]);
   const { value: draft, error } = useAsyncValue(useCallback(() => loadPageDraft(session), [session]));
 
   if (error) return <ErrorScreen title={strings.pageFailed} error={error} onBack={onBack} />;

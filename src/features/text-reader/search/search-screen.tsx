@@ -41,6 +41,8 @@ function SearchForm({ navigation, route }: ScreenProps<'Search'>) {
   const [initialQuery] = useState(search.store.getState().query);
   const [query, setQuery] = useState(initialQuery);
   const [replaceTarget, setReplaceTarget] = useState<ReplaceTarget | null>(null);
+  // A change of the text, such as an undo from a toast, discards the results and so closes the sheet.
+  const isTargetCurrent = useStore(search.store, (state) => state.results === replaceTarget?.results);
   useSearchRefresh(search);
 
   function changeQuery(text: string) {
@@ -75,7 +77,9 @@ function SearchForm({ navigation, route }: ScreenProps<'Search'>) {
         <SearchStatus onReplace={setReplaceTarget} />
         <SearchBody onOpenMatch={(index) => openMatch(index).catch(showError)} />
       </View>
-      {replaceTarget && <ReplaceSheet {...replaceTarget} onClose={() => setReplaceTarget(null)} />}
+      {replaceTarget && isTargetCurrent && (
+        <ReplaceSheet {...replaceTarget} onClose={() => setReplaceTarget(null)} />
+      )}
     </Screen>
   );
 }
