@@ -4,7 +4,7 @@ import { isHangulSyllable } from './characters';
 const KOREAN_HANGUL_RATIO = 0.3;
 const ENGLISH_LATIN_RATIO = 0.5;
 /** A Hangul ratio this close to KOREAN_HANGUL_RATIO is a near-tie. */
-const TIE_MARGIN = 0.02;
+const TIE_MARGIN = 0.005;
 
 /**
  * Returns 'ko' if more than 30% of the letters of `text` are Hangul, 'en' if most are Latin, else 'other'.

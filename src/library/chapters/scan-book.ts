@@ -4,6 +4,7 @@ import { getBook } from '../../store/queries/books';
 import { findChapterScan, saveChapterScanStep } from '../../store/queries/chapters';
 import type { Book } from '../../store/schema/books';
 import type { LibraryContext } from '../context';
+import { refreshEditedTitles } from '../editing/edited-titles';
 import { withTextDocument } from '../reading/book-document';
 
 /** Each `chaptersChanged` event makes an open contents sheet reload all chapters. */
@@ -38,6 +39,7 @@ function runScanSteps(
       await checkpoint();
       if (!(await saveStepUnlessStale(context, book, storedState, step))) return;
       storedState = step.resumeState;
+      await refreshEditedTitles(context, book.id, source, step.chapters);
       if (step.resumeState === null || Math.abs(clock.now() - lastEventTime) >= MIN_EVENT_INTERVAL_MS) {
         lastEventTime = clock.now();
         context.events.chaptersChanged.emit({ bookId: book.id });

@@ -3,20 +3,24 @@ import { findCodeUnit } from './code-units';
 import { decodeText } from './decoding';
 
 // Nearly all CP949 text is "regular": ASCII bytes and pairs of high bytes. A state machine over the high bits
-// counts such text four bytes at a time, several times faster than decoding it. Other blocks are decoded.
+// counts such text eight bytes at a time, several times faster than decoding it. Other blocks are decoded.
 
 const MIN_BLOCK_BYTES = 4096;
-const BYTES_PER_WORD = 4;
-const PATTERN_COUNT = 2 ** BYTES_PER_WORD;
+const GROUP_BYTES = 8;
+/** Gives each of the 256 patterns of high bits in a group its own remainder. See `hashHighBits`. */
+const HASH_MODULUS = 258;
 
-// Each state is the start of its row in the tables. A row has one entry for each pattern of high bits.
+// Each state is the start of its row in the tables. A row has one entry for each hash.
 const EXPECTS_LEAD = 0;
-const EXPECTS_TRAIL = PATTERN_COUNT;
-const IRREGULAR = 2 * PATTERN_COUNT;
+const EXPECTS_TRAIL = HASH_MODULUS;
+const IRREGULAR = 2 * HASH_MODULUS;
 
-const TRANSITIONS = Array.from({ length: 3 * PATTERN_COUNT }, (_, index) => computeTransition(index));
-const NEXT_STATES = Uint8Array.from(TRANSITIONS, ({ state }) => state);
-const PAIR_COUNTS = Uint8Array.from(TRANSITIONS, ({ pairCount }) => pairCount);
+interface TransitionTables {
+  nextStates: Uint16Array;
+  pairCounts: Uint8Array;
+}
+
+let transitionTables: TransitionTables | undefined;
 
 /** Returns `decodeText(bytes, 'cp949').length`. */
 export function countCp949Characters(bytes: Uint8Array): number {
@@ -38,35 +42,55 @@ export function countCp949Characters(bytes: Uint8Array): number {
 function countHighBytePairs(block: Uint8Array): number | null {
   if (block.includes(0x80) || block.includes(0xff)) return null;
   // The copy aligns the bytes, and its zero padding makes a final lead byte irregular.
-  const wordCount = Math.floor(block.length / BYTES_PER_WORD) + 1;
-  const words = new Int32Array(wordCount);
-  new Uint8Array(words.buffer).set(block);
+  const paddedBlock = new Uint8Array(GROUP_BYTES * (Math.floor(block.length / GROUP_BYTES) + 1));
+  paddedBlock.set(block);
+  const words = new Int32Array(paddedBlock.buffer);
+  const wordCount = words.length;
 
+  transitionTables ??= buildTransitionTables();
+  const { nextStates, pairCounts } = transitionTables;
   let state = EXPECTS_LEAD;
   let pairCount = 0;
-  for (let index = 0; index < wordCount; index += 1) {
-    // 256 ≡ 2 (mod 254), so the remainder moves the high bit of byte n of a little-endian word to bit n.
-    const tableIndex = state + ((((words[index] as number) >> 7) & 0x01010101) % 254);
-    pairCount += PAIR_COUNTS[tableIndex] as number;
-    state = NEXT_STATES[tableIndex] as number;
+  for (let index = 0; index < wordCount; index += 2) {
+    // This is `hashHighBits`, inlined because a call would double the time without a JIT.
+    const tableIndex =
+      state +
+      (((((words[index] as number) >> 7) & 0x01010101) | (((words[index + 1] as number) >> 3) & 0x10101010)) %
+        HASH_MODULUS);
+    pairCount += pairCounts[tableIndex] as number;
+    state = nextStates[tableIndex] as number;
   }
   return state === EXPECTS_LEAD ? pairCount : null;
 }
 
-function computeTransition(tableIndex: number): { state: number; pairCount: number } {
-  const pattern = tableIndex % PATTERN_COUNT;
-  let state = tableIndex - pattern;
-  let pairCount = 0;
-  for (let bit = 0; bit < BYTES_PER_WORD && state !== IRREGULAR; bit += 1) {
-    const isHighByte = (pattern & (1 << bit)) !== 0;
-    if (state === EXPECTS_TRAIL) {
-      pairCount += 1;
-      state = isHighByte ? EXPECTS_LEAD : IRREGULAR;
-    } else if (isHighByte) {
-      state = EXPECTS_TRAIL;
+function hashHighBits(group: Uint8Array): number {
+  const [firstWord = 0, secondWord = 0] = new Int32Array(group.buffer);
+  return (((firstWord >> 7) & 0x01010101) | ((secondWord >> 3) & 0x10101010)) % HASH_MODULUS;
+}
+
+function buildTransitionTables(): TransitionTables {
+  const nextStates = new Uint16Array(3 * HASH_MODULUS).fill(IRREGULAR);
+  const pairCounts = new Uint8Array(3 * HASH_MODULUS);
+  for (let pattern = 0; pattern < 2 ** GROUP_BYTES; pattern += 1) {
+    const group = new Uint8Array(GROUP_BYTES).map((_, index) => (pattern & (1 << index) ? 0x80 : 0));
+    for (const initialState of [EXPECTS_LEAD, EXPECTS_TRAIL]) {
+      let state = initialState;
+      let pairCount = 0;
+      for (const byte of group) {
+        if (state === EXPECTS_TRAIL) pairCount += 1;
+        state = getNextState(state, byte >= 0x80);
+      }
+      const tableIndex = initialState + hashHighBits(group);
+      nextStates[tableIndex] = state;
+      pairCounts[tableIndex] = pairCount;
     }
   }
-  return { state, pairCount };
+  return { nextStates, pairCounts };
+}
+
+function getNextState(state: number, isHighByte: boolean): number {
+  if (state === EXPECTS_LEAD) return isHighByte ? EXPECTS_TRAIL : EXPECTS_LEAD;
+  return state === EXPECTS_TRAIL && isHighByte ? EXPECTS_LEAD : IRREGULAR;
 }
 
 function countCrlfPairs(block: Uint8Array): number {

@@ -10,6 +10,8 @@ import { readFileSamples } from './file-samples';
 /** chardet makes dozens of passes over its input, so it gets only this many bytes. */
 const EXCERPT_BYTES = 4096;
 const EXCERPT_CONTEXT_BYTES = 32;
+/** A UTF-8 character that the edge of a sample cuts decodes to at most this many U+FFFD. */
+const MAX_CUT_CHARACTER_LENGTH = 3;
 
 /** Text in a legacy encoding forms valid UTF-8 sequences by chance, for up to a third of its characters. */
 const MAX_INVALID_UTF8_RATIO = 0.5;
@@ -42,7 +44,12 @@ export async function detectEncoding(file: ByteSource): Promise<TextEncoding> {
 export function detectSampleEncoding(samples: readonly Uint8Array[]): TextEncoding {
   const unicodeEncoding = getBOMEncoding(samples[0] ?? new Uint8Array()) ?? detectUtf16(samples);
   if (unicodeEncoding) return unicodeEncoding;
-  const utf8Text = samples.map((sample) => decodeText(sample, 'utf-8')).join('\n');
+  const utf8Text = samples
+    .map((sample) => decodeText(sample, 'utf-8'))
+    .map((text) =>
+      samples.length > 1 ? text.slice(MAX_CUT_CHARACTER_LENGTH, -MAX_CUT_CHARACTER_LENGTH) : text,
+    )
+    .join('\n');
   if (getInvalidRatio(utf8Text) <= MAX_INVALID_UTF8_RATIO) return 'utf-8';
   return detectLegacyEncoding(extractNonAsciiExcerpt(samples));
 }

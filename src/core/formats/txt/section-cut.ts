@@ -42,7 +42,8 @@ export function findSectionCut(window: Uint8Array, encoding: TextEncoding): Sect
   }
 
   const wordStart = findCodeUnit(units, SPACE, LINE_RANGE_END / unitBytes) + 1;
-  if (lineStart <= Math.min(wordStart, spaceRangeEnd)) return createCut(lineStart, 'line');
+  // One more than the range's end covers a CRLF that lies across it.
+  if (lineStart <= Math.min(wordStart, spaceRangeEnd + 1)) return createCut(lineStart, 'line');
   if (wordStart <= spaceRangeEnd) return createCut(wordStart, 'inline');
   if (units.length <= spaceRangeEnd) return { byteOffset: window.length, boundary: 'inline' };
   return createCut(findCharacterBoundary(units, spaceRangeEnd, encoding), 'inline');

@@ -2,6 +2,9 @@
 const MAX_MISSING_COUNT = 50;
 /** A shorter step back repeats episodes. A longer one, or one to 0 or 1, restarts the numbering. */
 const MAX_REPEAT_DISTANCE = 50;
+/** These have their own numbering, between the main episodes. */
+const SIDE_STORY_PATTERN =
+  /외전|번외|특별편|후일담|프롤로그|에필로그|막간|番外|side story|interlude|epilogue/i;
 
 export interface NumberedEntry {
   title: string;
@@ -32,17 +35,17 @@ export function findNumberingIssues(entries: readonly NumberedEntry[]): Numberin
 
 function splitIntoSeries(entries: readonly NumberedEntry[]): SeriesItem[][] {
   const allSeries: SeriesItem[][] = [];
-  const seriesByDepth: SeriesItem[][] = [];
+  const openSeries = new Map<string, SeriesItem[]>();
   entries.forEach(({ number, depth, title }, entryIndex) => {
-    // Extras such as 12.5 are outside the numbering.
-    if (number === null || !Number.isInteger(number)) return;
-    let series = seriesByDepth[depth];
+    if (number === null) return;
+    const seriesKey = SIDE_STORY_PATTERN.exec(title)?.[0] ?? `depth ${depth}`;
+    let series = openSeries.get(seriesKey);
     const previousNumber = series?.at(-1)?.number ?? 0;
     const isFirstChild = (entries[entryIndex - 1]?.depth ?? depth) < depth;
     const restartsAtOne = number <= 1 && (number < previousNumber || isFirstChild);
     if (!series || restartsAtOne || previousNumber - number > MAX_REPEAT_DISTANCE) {
       series = [];
-      seriesByDepth[depth] = series;
+      openSeries.set(seriesKey, series);
       allSeries.push(series);
     }
     series.push({ entryIndex, number, title });
@@ -59,11 +62,13 @@ function findSeriesIssues(series: readonly SeriesItem[]): NumberingIssue[] {
   items.forEach(({ entryIndex, number, title }, index) => {
     const previous = items[index - 1];
     if (!previous) return;
-    const missingCount = number - previous.number - 1;
+    // 12.1 and 12.2 are the parts of episode 12.
+    const firstNumber = Math.floor(previous.number) + 1;
+    const lastNumber = Math.floor(number) - 1;
     if (number === previous.number && getPartMarker(title) === getPartMarker(previous.title)) {
       issues.push({ kind: 'repeated', entryIndex, firstNumber: number, lastNumber: number });
-    } else if (missingCount > 0 && missingCount <= MAX_MISSING_COUNT) {
-      issues.push({ kind: 'missing', entryIndex, firstNumber: previous.number + 1, lastNumber: number - 1 });
+    } else if (firstNumber <= lastNumber && lastNumber - firstNumber < MAX_MISSING_COUNT) {
+      issues.push({ kind: 'missing', entryIndex, firstNumber, lastNumber });
     }
   });
   return issues;

@@ -33,11 +33,13 @@ export function getJoinSeparator(line: SourceLine, next: SourceLine, { wrap }: J
   const firstCodeUnit = next.text.charCodeAt(0);
   if (joinsWithoutSpace(lastCodeUnit, firstCodeUnit)) return '';
   if (!wrap || line.hasTrailingSpace || next.indent > wrap.continuationIndent) return ' ';
+  if (wrap.splitsWords) return '';
   const isBetweenSyllables = isHangulSyllable(lastCodeUnit) && isHangulSyllable(firstCodeUnit);
-  return isBetweenSyllables && (wrap.splitsWords || KOREAN_SUFFIX_PATTERN.test(next.text)) ? '' : ' ';
+  return isBetweenSyllables && KOREAN_SUFFIX_PATTERN.test(next.text) ? '' : ' ';
 }
 
-function continuesLine(line: SourceLine, next: SourceLine, { medianLineLength, wrap }: JoinProfile): boolean {
+function continuesLine(line: SourceLine, next: SourceLine, profile: JoinProfile): boolean {
+  const { medianLineLength, paragraphGap, wrap } = profile;
   if (isDivider(line.text) || isDivider(next.text)) return false;
   const isUnfinished =
     line.text.length >= (wrap?.lineLength ?? medianLineLength) * MIN_MEDIAN_LENGTH_RATIO &&
@@ -47,9 +49,10 @@ function continuesLine(line: SourceLine, next: SourceLine, { medianLineLength, w
   const isFull =
     isFullLine(line, wrap.lineLength) && line.text.length <= wrap.lineLength * MAX_WRAPPED_LENGTH_RATIO;
   if (next.indent > wrap.continuationIndent) {
-    // An indent starts a paragraph or a verse, except in a block quote or where a space was wrapped.
+    // An indent starts a paragraph or a verse, except where a space was wrapped and in a block quote.
     const isWrappedSpace = wrap.splitsWords && isFull && next.indent === wrap.continuationIndent + 1;
-    return isUnfinished && (isWrappedSpace || (next.indent >= line.indent && startsWithLowerCase(next.text)));
+    if (isWrappedSpace) return isUnfinished || paragraphGap > 0;
+    return isUnfinished && next.indent >= line.indent && startsWithLowerCase(next.text);
   }
   return isUnfinished || (isFull && (wrap.marksParagraphs || startsWithLowerCase(next.text)));
 }

@@ -5,7 +5,7 @@ import { TEXT_ENCODINGS, type TextEncoding } from '../../../core/book';
 import { changeEncoding } from '../../../library/encoding/change-encoding';
 import { loadEncodingPreviews } from '../../../library/encoding/encoding-previews';
 import { useServices } from '../../../library/services-context';
-import { countEditsInOtherEncodings } from '../../../store/queries/edit-encodings';
+import { countInactiveEdits } from '../../../store/queries/page-edits';
 import { AppText } from '../../../ui/controls/app-text';
 import { useAsyncValue } from '../../../ui/hooks/use-async-value';
 import type { CloseOverlay } from '../../../ui/overlays/overlay';
@@ -36,7 +36,7 @@ export function EncodingSheet({ onClose }: { onClose: () => void }) {
 
   async function selectEncoding(encoding: TextEncoding, close: CloseOverlay) {
     await changeEncoding(services, session, encoding);
-    const editCounts = await countEditsInOtherEncodings(services.database.orm, session.bookId, encoding);
+    const editCounts = await countInactiveEdits(services.database.orm, session.store.getState().book);
     close(() => {
       if (editCounts.length === 0) return;
       showToast({

@@ -12,10 +12,12 @@ const ANNOTATION_PATTERN = /［＃[^］]*］/g;
 const PROSE_END_PATTERN = /[\p{L}\d][.!?,。、]+["”'’」』]?$|["”,]$/u;
 const SEPARATOR_START_PATTERN = /^\s*(?:$|[^\s\p{L}\d,])/u;
 const END_MARKER_PATTERN = /(?:^[^\p{L}\d]*|[>\])] ?)(?:끝|마침|계속|end)\.?$/iu;
+/** Dialogue, or a book title such as "Title 1-200화". */
+const QUOTE_OR_RANGE_PREFIX_PATTERN = /^["“'‘]|\d ?[-~] ?$/;
 const SIDE_STORY_PATTERN = /(?:외전|번외편?|특별편|후일담|에필로그|프롤로그|番外)[^\p{L}]*$/u;
 
 const UNIT_PATTERN = new RegExp(
-  `(?:([제第]) ?(${ARABIC_NUMERAL}|${CJK_NUMERAL})|(${ARABIC_NUMERAL})(?:-\\d{1,2})?) ?` +
+  `(?:([제第]) ?(${ARABIC_NUMERAL}|${CJK_NUMERAL})|(\\d{1,5}-\\d|${ARABIC_NUMERAL})) ?` +
     '([화장편부권회막절](?![가-힣])|[話话章回卷巻部篇幕节節])',
   'g',
 );
@@ -94,7 +96,7 @@ function parseUnitForm(text: string): HeadingForm | null {
   const rest = text.slice(match.index + matchedText.length);
   const level = getKeywordLevel(unit);
   if (
-    /^["“'‘]/.test(prefix) ||
+    QUOTE_OR_RANGE_PREFIX_PATTERN.test(prefix) ||
     END_MARKER_PATTERN.test(rest) ||
     (level === 'part' && /[완完]결?$/.test(rest))
   )

@@ -34,14 +34,24 @@ export function selectHeadings(
       (candidate) => !selection.has(candidate) && (strength === 'weak' || candidate.strength === strength),
     );
     for (const series of listSeries(undecided, selection)) {
+      const neighbours = selection.findNeighbours(series.first);
       const isSelected =
-        continuesNumbering(series, selection.findNeighbours(series.first)) ||
+        continuesNumbering(series, neighbours) ||
+        restartsNumbering(series, neighbours) ||
         (isChapterSeries(series, MIN_SERIES_LENGTHS[strength], textLength) &&
           !isInsideChapters(series, selection));
       if (isSelected && hasTextBetween(series)) selection.addAll(series.members);
     }
   }
-  return candidates.filter((candidate) => candidate.strength === 'strong' || selection.has(candidate));
+  const headings = candidates.filter(
+    (candidate) => candidate.strength === 'strong' || selection.has(candidate),
+  );
+  return headings.length > 0 ? headings : candidates.filter(isSingleEpisodeTitle);
+}
+
+/** Serials are also saved as one file for each episode. */
+function isSingleEpisodeTitle({ level, strength, offset }: HeadingCandidate): boolean {
+  return level === 'episode' && strength === 'medium' && offset < MIN_CHAPTER_LENGTH;
 }
 
 /** Lists the longest series first. A series ends at a selected heading of its own style. */
@@ -70,6 +80,11 @@ function continuesNumbering({ first, last }: Series, { previous, next }: Neighbo
   return (
     first.number > previous.number && last.number < next.number && (isAdjacent || first.style === next.style)
   );
+}
+
+/** Whether the series starts again at 1, in a selected style, outside any selected series. */
+function restartsNumbering({ first }: Series, { previous, next }: Neighbours): boolean {
+  return first.number === 1 && (previous ?? next)?.style === first.style && (next?.number ?? 1) === 1;
 }
 
 function isChapterSeries({ members, first, last }: Series, minLength: number, textLength: number): boolean {

@@ -1,34 +1,62 @@
 import type { HeadingCandidate } from './heading';
 
-export const MAX_LINE_LENGTH = 120;
+const MAX_LINE_LENGTH = 120;
 const MAX_UNNUMBERED_TITLE_LENGTH = 24;
 
-const SENTENCE_ENDS = new Set('.!?,"”\'’…。！？，、');
+const SENTENCE_ENDS = '.!?,"”\'’…。！？，、';
 /** Start the headings that need no digit and may end like a sentence, as "CHAPTER I." does. */
-const KEYWORD_INITIALS = new Set('ABCDEFGHIJKLMNOPQRSTUVWXYZⅠⅡⅢⅣⅤⅥⅦⅧⅨⅩⅪⅫГЧ第프에외');
+const KEYWORD_INITIALS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZⅠⅡⅢⅣⅤⅥⅦⅧⅨⅩⅪⅫГЧ第프에외';
 const OTHER_INITIALS =
   '0123456789０１２３４５６７８９bceplv제서종번특후막챕파완ПЭ序終终楔尾番プエ一二三四五六七八九十' +
   '#＃[［(（<＜{〈《『【〔=*_~+|■□◆◇◈▣●○◎★☆▶▷※§━─―—–-';
 
+// Character classes.
+const SENTENCE_END = 1;
+const KEYWORD_INITIAL = 2;
+const OTHER_INITIAL = 3;
+
+type LineClass = 'possible' | 'needs-digit' | 'prose';
+
 /** Rules out most lines of prose by their first and last character, before any regular expression runs. */
 export class LineFilter {
-  private readonly initials = new Set([...KEYWORD_INITIALS, ...OTHER_INITIALS]);
+  private readonly classByCodeUnit = new Uint8Array(2 ** 16);
+  private isPreviousLineUnfinished = false;
 
+  constructor() {
+    this.setCharacterClass(SENTENCE_ENDS, SENTENCE_END);
+    this.setCharacterClass(KEYWORD_INITIALS, KEYWORD_INITIAL);
+    this.setCharacterClass(OTHER_INITIALS, OTHER_INITIAL);
+  }
+
+  /** Call it for each line that is not blank, in order. */
   classifyLine(
-    firstCharacter: string,
-    lastCharacter: string,
+    firstCodeUnit: number,
+    lastCodeUnit: number,
     length: number,
-  ): 'possible' | 'needs-digit' | 'prose' {
-    const endsLikeSentence = SENTENCE_ENDS.has(lastCharacter);
-    if (this.initials.has(firstCharacter)) {
-      return endsLikeSentence && !KEYWORD_INITIALS.has(firstCharacter) ? 'needs-digit' : 'possible';
+    followsBlankLine: boolean,
+  ): LineClass {
+    const firstClass = this.classByCodeUnit[firstCodeUnit];
+    if (this.classByCodeUnit[lastCodeUnit] === SENTENCE_END) {
+      this.isPreviousLineUnfinished = false;
+      if (!firstClass || firstClass === SENTENCE_END || length > MAX_LINE_LENGTH) return 'prose';
+      return firstClass === KEYWORD_INITIAL ? 'possible' : 'needs-digit';
     }
-    if (endsLikeSentence) return 'prose';
-    return length <= MAX_UNNUMBERED_TITLE_LENGTH ? 'possible' : 'needs-digit';
+
+    const isLong = length > MAX_UNNUMBERED_TITLE_LENGTH;
+    const isInWrappedParagraph = isLong && this.isPreviousLineUnfinished && !followsBlankLine;
+    // A line that starts and ends with the same character may be a divider.
+    this.isPreviousLineUnfinished = isLong && firstCodeUnit !== lastCodeUnit;
+    if (isInWrappedParagraph || length > MAX_LINE_LENGTH) return 'prose';
+    return isLong && !firstClass ? 'needs-digit' : 'possible';
   }
 
   /** After "Title 12화", lets through lines with the same start, such as "Title 13화 - Who is there?". */
   learnFromCandidate({ level, strength, title }: HeadingCandidate): void {
-    if (level === 'episode' && strength !== 'weak') this.initials.add(title.charAt(0));
+    if (level === 'episode' && strength !== 'weak') this.setCharacterClass(title.charAt(0), OTHER_INITIAL);
+  }
+
+  /** Leaves the characters that already have a class as they are. */
+  private setCharacterClass(characters: string, characterClass: number): void {
+    for (const character of characters) this.classByCodeUnit[character.charCodeAt(0)] ||= characterClass;
   }
 }

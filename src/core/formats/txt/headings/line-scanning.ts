@@ -2,7 +2,7 @@ import { CARRIAGE_RETURN, LINE_FEED, SPACE } from '../../../text/characters';
 import type { OffsetRange } from '../../../text/positions';
 import { countCp949Characters } from '../cp949-counting';
 import { decodeText } from '../decoding';
-import { MAX_LINE_LENGTH, type LineFilter } from './line-filter';
+import type { LineFilter } from './line-filter';
 
 const CONTEXT_LENGTH = 80;
 const DIGIT_PATTERN = /[0-9０-９]/;
@@ -27,12 +27,20 @@ export interface ScannedLine {
 
 export function* scanTextLines(sectionText: string, filter: LineFilter): Generator<ScannedLine> {
   let nextLineStart = 0;
+  let isPreviousLineBlank = true;
   for (const rawLine of sectionText.split('\n')) {
     const lineStart = nextLineStart;
     nextLineStart += rawLine.length + 1;
     const text = rawLine.trim();
-    if (text === '' || text.length > MAX_LINE_LENGTH) continue;
-    const lineClass = filter.classifyLine(text.charAt(0), text.charAt(text.length - 1), text.length);
+    const followsBlankLine = isPreviousLineBlank;
+    isPreviousLineBlank = text === '';
+    if (text === '') continue;
+    const lineClass = filter.classifyLine(
+      text.charCodeAt(0),
+      text.charCodeAt(text.length - 1),
+      text.length,
+      followsBlankLine,
+    );
     if (lineClass === 'possible' || (lineClass === 'needs-digit' && DIGIT_PATTERN.test(text))) {
       const offset = lineStart + rawLine.indexOf(text);
       const end = offset + text.length;
@@ -75,9 +83,11 @@ function* filterCp949Lines(bytes: Uint8Array, filter: LineFilter): Generator<Off
   const byteCount = bytes.length;
   const lineEndByte = bytes.includes(LINE_FEED) ? LINE_FEED : CARRIAGE_RETURN;
   let start = 0;
+  let followsBlankLine = true;
   while (start < byteCount) {
     const firstByte = bytes[start] as number;
     if (firstByte <= SPACE) {
+      if (firstByte === lineEndByte) followsBlankLine = true;
       start += 1;
     } else if (firstByte === CP949_IDEOGRAPHIC_SPACE_BYTE && bytes[start + 1] === firstByte) {
       start += 2;
@@ -86,20 +96,22 @@ function* filterCp949Lines(bytes: Uint8Array, filter: LineFilter): Generator<Off
       const lineEnd = lineEndIndex < 0 ? byteCount : lineEndIndex;
       let end = lineEnd;
       while ((bytes[end - 1] as number) <= SPACE) end -= 1;
-      if (end - start <= 2 * MAX_LINE_LENGTH && passesFilter(bytes, start, end, filter)) yield { start, end };
+      const lastCodeUnit = decodeCodeUnit(bytes, (bytes[end - 1] as number) < 0x80 ? end - 1 : end - 2);
+      const lineClass = filter.classifyLine(
+        decodeCodeUnit(bytes, start),
+        lastCodeUnit,
+        (end - start) >> 1,
+        followsBlankLine,
+      );
+      if (lineClass !== 'prose' && (lineClass === 'possible' || hasDigit(bytes, start, end)))
+        yield { start, end };
+      followsBlankLine = false;
       start = lineEnd + 1;
     }
   }
 }
 
-function passesFilter(bytes: Uint8Array, start: number, end: number, filter: LineFilter): boolean {
-  const lastIndex = (bytes[end - 1] as number) < 0x80 ? end - 1 : end - 2;
-  const lineClass = filter.classifyLine(
-    decodeCharacter(bytes, start),
-    decodeCharacter(bytes, lastIndex),
-    (end - start) >> 1,
-  );
-  if (lineClass !== 'needs-digit') return lineClass === 'possible';
+function hasDigit(bytes: Uint8Array, start: number, end: number): boolean {
   for (let index = start; index < end; index += 1) {
     const byte = bytes[index] as number;
     if (byte <= 0x39 && byte >= 0x30) return true;
@@ -107,15 +119,11 @@ function passesFilter(bytes: Uint8Array, start: number, end: number, filter: Lin
   return false;
 }
 
-const characterByCode = new Map<number, string>();
+/** UTF-16 code units, indexed by their one or two CP949 bytes. */
+const codeUnitCache = new Uint16Array(2 ** 16);
 
-function decodeCharacter(bytes: Uint8Array, index: number): string {
+function decodeCodeUnit(bytes: Uint8Array, index: number): number {
   const firstByte = bytes[index] as number;
   const code = firstByte < 0x80 ? firstByte : (firstByte << 8) | (bytes[index + 1] as number);
-  let character = characterByCode.get(code);
-  if (character === undefined) {
-    character = decodeText(bytes.subarray(index, index + 2), 'cp949').charAt(0);
-    characterByCode.set(code, character);
-  }
-  return character;
+  return (codeUnitCache[code] ||= decodeText(bytes.subarray(index, index + 2), 'cp949').charCodeAt(0));
 }

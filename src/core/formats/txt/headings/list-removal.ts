@@ -10,13 +10,12 @@ const MIN_SPAN_RATIO = 4;
 
 /** Removes the entries of contents lists and of numbered lists. */
 export function removeListEntries(candidates: readonly HeadingCandidate[]): HeadingCandidate[] {
-  const remainingCandidates = removeRepeatedLists(candidates);
   // Separately, because a weak candidate between two headings may be the text of a short chapter.
   const keptCandidates = new Set([
-    ...removeUnbrokenLists(remainingCandidates.filter(({ strength }) => strength === 'weak')),
-    ...removeUnbrokenLists(remainingCandidates.filter(({ strength }) => strength !== 'weak')),
+    ...removeUnbrokenLists(candidates.filter(({ strength }) => strength === 'weak')),
+    ...removeUnbrokenLists(candidates.filter(({ strength }) => strength !== 'weak')),
   ]);
-  return remainingCandidates.filter((candidate) => keptCandidates.has(candidate));
+  return removeRepeatedLists(candidates).filter((candidate) => keptCandidates.has(candidate));
 }
 
 /** Many serials state each heading twice, as "Title 3화" and then "3화. Subtitle". Keeps the first. */

@@ -24,7 +24,8 @@ export const CJK_NUMERAL = `[${CJK_DIGITS.join('')}${CJK_MULTIPLIERS.join('')}]{
 
 /** `numeral` must match one of the numeral patterns, in any letter case. */
 export function parseNumeral(numeral: string): number {
-  if (/^\d/.test(numeral)) return Number(numeral);
+  // "12-1" is the first part of episode 12.
+  if (/^\d/.test(numeral)) return Number(numeral.replace('-', '.'));
   if (/^[ivxlc]+$/i.test(numeral)) return parseRomanNumeral(numeral.toLowerCase());
   return /^[a-z]/i.test(numeral) ? parseSpelledNumeral(numeral.toLowerCase()) : parseCjkNumeral(numeral);
 }

@@ -1,0 +1,202 @@
+import { describe, expect, test } from '@jest/globals';
+
+import type { TextEncoding } from '../../../src/core/book';
+import { createRandom, generateParagraph, type NovelLanguage } from '../../fixtures/novels';
+import { wrapLines } from '../../fixtures/txt';
+import { createTestTxtSource, scanAllChapters } from '../../support/txt-source';
+
+/** Puts about 1,500 characters of prose after each of `blocks`. */
+function createBook(blocks: readonly string[], language: NovelLanguage = 'ko'): string {
+  const getRandom = createRandom(7);
+  const generateProse = () => Array.from({ length: 16 }, () => generateParagraph(language, getRandom));
+  return blocks.flatMap((block) => [block, ...generateProse()]).join('\n\n');
+}
+
+async function listTitles(text: string, encoding: TextEncoding = 'utf-8'): Promise<string[]> {
+  return (await scanAllChapters(createTestTxtSource(text, encoding))).map(({ title }) => title);
+}
+
+function createSeries(template: string, numbers: readonly (number | string)[] = [1, 2, 3, 4]): string[] {
+  return numbers.map((number) => template.replaceAll('%', String(number)));
+}
+
+describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => {
+  test.each([
+    ...[
+      '제%장',
+      '제 % 화 폭풍',
+      '제%편',
+      '제%부',
+      '%권',
+      '%화',
+      '00%화',
+      '%화. 그가 돌아왔다.',
+      '%화 누구세요?',
+      '%장 물결',
+      '%회',
+    ],
+    ...[
+      '[%화] 폭풍',
+      '< 제 % 장 파도 >',
+      '=========================== %화 ===========================',
+      '■ %화',
+      '【%화】',
+      '## %화',
+    ],
+    ...[
+      '바다의 등대지기 %화',
+      '바다의 등대지기-%화',
+      '[연재] 99층의 등대지기 %화 - 폭풍',
+      '등대지기가 돌아왔다! %화',
+      '등대지기 (%화)',
+    ],
+    ...[
+      '#%',
+      '#00% 폭풍',
+      'EP.% 폭풍',
+      '%',
+      '- % -',
+      '00%. 폭풍 (1)',
+      '등대지기 %',
+      '등대지기 - 00%',
+      '第%章 風浪',
+      '1부 %화',
+    ],
+  ])('lists headings such as "%s"', async (template) => {
+    const titles = createSeries(template);
+    expect(await listTitles(createBook(titles), encoding)).toEqual(titles);
+  });
+
+  test.each([
+    ['named sections', ['프롤로그', '서장 - 검의 노래', '1화', '[에필로그]', '에필로그. 봄이 왔다.', '후기']],
+    [
+      'side stories',
+      ['1화', '2화', '외전 1화', '등대지기 외전 2화', '외전 - 선장의 하루', '등대지기 외전', '번외편'],
+    ],
+    ['spelled numbers', ['제일장 입문', '제이장 출도', '제십일장 귀환']],
+    [
+      'titles that each span episodes',
+      ['< 폭풍 (1) >', '< 폭풍 (2) >', '< 폭풍 (3) >', '< 귀환 (1) >', '< 안개 (1) >', '< 안개 (2) >'],
+    ],
+    [
+      'a subtitle that is a question',
+      ['등대지기 1화 - 폭풍', '등대지기 2화 - 귀환', '등대지기 3화 - 누구인가?', '등대지기 4화'],
+    ],
+    ['numbering that restarts', createSeries('%', [1, 2, 3, 4, 1, 2, 3, 1, 2])],
+    ['numbering that skips and repeats', createSeries('등대지기 %화', [1, 2, 3, 5, 6, 6, 7])],
+    ['numbering that changes style', ['1화', '2화', '3. 안개', '등대지기 4화', '#5', '6화', '7', '8']],
+    ['the only episode of a file', ['바다의 등대지기 57화']],
+    ['a heading of more than 40 characters', ['1화', `2화 ${'아주 긴 제목 '.repeat(6)}하나`, '3화']],
+  ])('lists %s', async (_, titles) => {
+    expect(await listTitles(createBook(titles), encoding)).toEqual(titles);
+  });
+
+  test.each([
+    ...[
+      '1화부터 다시 읽었다.',
+      '제3장로가 말했다.',
+      '2화 보고 왔다.',
+      '3장 남았다.',
+      '“3화!”',
+      '2권 정도는 읽었을 텐데',
+      '9회 말 투아웃',
+    ],
+    ...[
+      '프롤로그는 이제 끝났다.',
+      '서장!',
+      '서장 김철수가 들어왔다.',
+      '1화 끝',
+      '< 등대지기 1화 > 끝',
+      '2권에서 계속',
+      '- 1부 완결 -',
+    ],
+    ...[
+      '[사용 횟수: 1회]',
+      '[1회 사용 가능]',
+      '그는 카드를 2장 뽑았고',
+      '1. 밧줄\n2. 지도\n3. 나침반',
+      '1. 밧줄\n\n2. 지도',
+    ],
+  ])('does not list %j between episodes', async (line) => {
+    expect(await listTitles(createBook(['1화', line, '2화', line, '3화', line]), encoding)).toEqual([
+      '1화',
+      '2화',
+      '3화',
+    ]);
+  });
+
+  test.each([
+    ['the numbered scenes of chapters', ['제1장', '1', '2', '3', '제2장', '1', '2', '3', '4']],
+    [
+      'rising levels in status windows',
+      ['제1장', '레벨 1', '힘 1', '레벨 2', '힘 2', '제2장', '레벨 3', '힘 3'],
+    ],
+    ['a contents list', ['목차\n프롤로그\n제1장\n제2장\n제3장\n에필로그', '제1장', '제2장']],
+    ['a contents list of two entries', ['목차\n제1장\n제2장\n\n제1장', '제2장']],
+    ['a contents list just before the first heading', ['제1장\n제2장\n제3장\n\n제1장', '제2장']],
+    ['a numbered list just after a heading', ['제1장\n1. 밧줄\n2. 지도\n3. 나침반', '제2장']],
+    ['the second copy of a doubled heading', ['제1장\n\n제1장 폭풍', '제2장\n-----\n제2장 귀환']],
+  ])('does not list %s', async (_, blocks) => {
+    expect(await listTitles(createBook(blocks), encoding)).toEqual(['제1장', '제2장']);
+  });
+
+  test('finds nothing in a story with a list of numbered paragraphs', async () => {
+    const rules = createSeries(
+      `%. ${'등대의 불은 해가 지기 전에 켠다. '.repeat(3)}\n${'어기면 벌을 받는다. '.repeat(6)}`,
+    ).join('\n\n');
+    expect(await listTitles(createBook(['', '', rules, '', '']), encoding)).toEqual([]);
+  });
+
+  test('finds headings that no blank line sets apart', async () => {
+    const titles = createSeries('%');
+    expect(await listTitles(createBook(titles).replaceAll('\n\n', '\r\n'), encoding)).toEqual(titles);
+  });
+
+  test('finds the other chapters around a very long one', async () => {
+    const text = createBook(['1', '2', ...Array<string>(150).fill(''), '3', '4']);
+    expect(await listTitles(text, encoding)).toEqual(['1', '2', '3', '4']);
+  });
+});
+
+describe('in other languages', () => {
+  test.each([
+    [['Prologue', 'Chapter 1', 'CHAPTER II.', 'Chapter Three: The Storm', 'Chapter Twenty-One', 'Epilogue']],
+    [['BOOK THE FIRST', 'Part One', 'Letter 1', 'Letter IV', 'Volume 2']],
+    [['chapter.001', 'chapter.002', 'Side Story 1', 'Ch. 3 - Fog', 'chapter 4 the storm']],
+    [createSeries('%. THE STORM', ['I', 'II', 'III', 'IV'])],
+    [createSeries('STAVE %: A GHOST', ['ONE', 'TWO', 'THREE'])],
+    [createSeries('Day %')],
+    [['One', 'Two', 'Three']],
+    [createSeries('第%回　风浪起', ['一', '二', '一百十九', '一百二十'])],
+    [['楔子', '第一章风浪', '第二章归来', '番外']],
+    [['プロローグ', '第１話', '第２話']],
+    [['1화', '2화', '에필로그'].map((title) => title.normalize('NFD'))],
+  ])('lists %j', async (titles) => {
+    expect(await listTitles(createBook(titles, 'en'))).toEqual(titles);
+  });
+
+  test.each([
+    'Chapter 9 was her favourite, she said.',
+    'Part of the roof was gone',
+    'Book I never read.',
+    'Prologue or not, it was long.',
+    'He had told them the whole of that long story in\nChapter 7. Then he went down to the harbour and\nwaited there for the boat.',
+    'He had never before been given a proper letter of\nintroduction.',
+  ])('does not list %j', async (line) => {
+    expect(await listTitles(createBook(['Chapter 1', line, 'Chapter 2'], 'en'))).toEqual([
+      'Chapter 1',
+      'Chapter 2',
+    ]);
+  });
+
+  test('does not list a contents list that has summaries', async () => {
+    const titles = createSeries('Chapter %');
+    const contents = titles.map((title) => `${title}\nIn which the keeper waits.`).join('\n\n');
+    expect(await listTitles(wrapLines(createBook([contents, ...titles], 'en'), 70))).toEqual(titles);
+  });
+
+  test('lists chapters of a single word each', async () => {
+    const text = 'Prologue\nDawn.\nChapter 1\nOne.\nChapter 2\nTwo.\nChapter 3\nThree.';
+    expect(await listTitles(text)).toEqual(['Prologue', 'Chapter 1', 'Chapter 2', 'Chapter 3']);
+  });
+});
