@@ -98,6 +98,16 @@ test('the page catches up when the screen is unlocked', async ({ page }) => {
   await expect(getHighlight(page)).toHaveText(getNumberedSentence(45));
 });
 
+test('the page catches up after playback was stopped from the lock screen', async ({ page }) => {
+  await launchWithFakeSpeech(page);
+  await startReadingAloud(page);
+  await setScreenLocked(page, true);
+  await finishSentences(page, 25);
+  await pressLockScreenButton(page, 'stop');
+  await setScreenLocked(page, false);
+  await expect(getReaderPage(page)).toContainText(getNumberedSentence(25));
+});
+
 test('turning the page moves speech to the new page', async ({ page }) => {
   await launchWithFakeSpeech(page);
   await startReadingAloud(page);

@@ -157,6 +157,7 @@ export class NarrationService {
         this.sleepTimer.setMode('off');
         this.stop();
       },
+      onLanguageChange: () => this.reselectVoice(),
       onError: (error) => this.handleFailure(error),
     });
   }
@@ -182,6 +183,13 @@ export class NarrationService {
         platform.deviceSettings.getLanguages(),
       )
     );
+  }
+
+  private async reselectVoice(): Promise<void> {
+    this.store.setState({ voiceId: null });
+    if (!this.store.getState().isPlaying) return;
+    await this.pause();
+    await this.play();
   }
 
   private async stopForMissingVoice(session: TextSession): Promise<void> {

@@ -17,6 +17,8 @@ interface SessionPlayerDelegate {
   onSentenceStart(sentence: Sentence): void;
   onSleep(): void;
   onBookEnd(): void;
+  /** Another encoding can give the book another language. */
+  onLanguageChange(): void;
   onError(error: unknown): void;
 }
 
@@ -92,6 +94,10 @@ export class SessionPlayer {
     this.isDisposed = true;
     this.pause();
     this.unsubscribe();
+    // Without a highlight to follow, a view would stay on its old page, and the next turn would lose the position.
+    if (this.isViewBehind()) {
+      this.session.store.setState({ pageNumber: null, layoutRequest: { isAnchorExact: false } });
+    }
     this.session.store.setState({ spokenRange: null });
   }
 
@@ -106,8 +112,10 @@ export class SessionPlayer {
   }
 
   private showSentence({ range }: Sentence): void {
+    // Only a view counts pages, so the page number is unknown once the view has stopped following.
+    const moveOptions = this.isViewBehind() ? { pageNumber: null } : {};
     this.ownAnchor = range.start;
-    this.session.moveAnchor(range.start);
+    this.session.moveAnchor(range.start, moveOptions);
     this.session.store.setState({ spokenRange: range });
   }
 
@@ -126,6 +134,7 @@ export class SessionPlayer {
   }
 
   private followReader(state: TextSessionState, previous: TextSessionState): void {
+    if (state.book.language !== previous.book.language) this.delegate.onLanguageChange();
     if (isSpokenRangeVisible(state)) this.lastVisibleSpokenRange = state.spokenRange;
     if (state.anchor === previous.anchor || state.anchor === this.ownAnchor) return;
     const isJumpOrTextChange = state.layoutRequest !== previous.layoutRequest;
@@ -140,6 +149,12 @@ export class SessionPlayer {
     if (!state.spokenRange || state.anchor === this.ownAnchor || isSpokenRangeVisible(state)) return false;
     // The view also moves the anchor while it scrolls towards a sentence that it has not shown yet.
     return state.book.readingMode !== 'scroll' || state.spokenRange === this.lastVisibleSpokenRange;
+  }
+
+  /** Whether the highlighted sentence is off screen, as it is in the background or in the library. */
+  private isViewBehind(): boolean {
+    const state = this.session.store.getState();
+    return state.spokenRange !== null && state.anchor === this.ownAnchor && !isSpokenRangeVisible(state);
   }
 
   private restartAtAnchor(): void {

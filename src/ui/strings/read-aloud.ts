@@ -27,7 +27,7 @@ export const readAloudStrings = defineStrings({
     sentence: 'Sentence',
     readFromHere: 'Read aloud from here',
     noSentence: 'There is no more text to read from here.',
-    bookEnded: 'Read to the end of the book',
+    bookEnded: 'Reached the end of the book',
     speechSettings: 'Speed, pitch and voice',
     speed: 'Speed',
     pitch: 'Pitch',

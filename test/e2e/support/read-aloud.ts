@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getReaderPage, launchWithTextBook, pressBarButton } from './app';
+import { getReaderPage, launchWithTextBook, pressBarButton } from './app';
 
 const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
 
+import { loadPageDraft, savePageDraft } from '../../../src/library/editing/page-editing';
+import { changeEncoding } from '../../../src/library/encoding/change-encoding';
 import { flushPromises, generateLines, startNarration } from './narration-harness';
 
 const TEXT = generateLines(9);
@@ -60,6 +62,34 @@ test('speech follows a jump', async () => {
   await (await harness.getSession()).jumpTo(getPosition('Line 7'));
   await flushPromises();
   expect(harness.getQueuedTexts()[0]).toBe('Line 7 ends.');
+});
+
+test('an edit replaces the sentence that was already queued', async () => {
+  const harness = await startNarration(TEXT);
+  const session = await harness.getSession();
+  await moveView(harness, 'Line 1', 'Line 4');
+  const draft = await loadPageDraft(session);
+  await savePageDraft(harness.services, session, draft, draft.text.replace('Line 2', 'Verse 2'));
+  await flushPromises();
+  expect(harness.getQueuedTexts()).toEqual(['Line 1 ends.', 'Verse 2 ends.']);
+});
+
+test('correcting the encoding corrects the spoken text and its voice', async () => {
+  const harness = await startNarration('바다는 고요했다. 배는 돌아오지 않았다.');
+  const session = await harness.getSession();
+  await changeEncoding(harness.services, session, 'windows-1252');
+  await flushPromises();
+  expect(harness.engine.queue[0].voiceId).toBe('en-amy');
+  await changeEncoding(harness.services, session, 'utf-8');
+  await flushPromises();
+  expect(harness.engine.queue[0]).toMatchObject({ text: '바다는 고요했다.', voiceId: 'ko-sora' });
+});
+
+test('listening without a view does not keep the old page number', async () => {
+  const harness = await startNarration(TEXT);
+  (await harness.getSession()).setPageNumber(1);
+  await harness.finishSentences(5);
+  expect((await harness.getStoredBook()).pageNumber).toBeNull();
 });
 
 test('stopping removes the highlight', async () => {
