@@ -7,8 +7,15 @@ import { Platform } from 'react-native';
 import { storeExternalFile } from '../../src/core/files/file-operations';
 import type { ExternalFile } from '../../src/core/ports/files';
 import { createPhonePlatform } from '../../src/platform/phone-platform';
-import { writeText } from '../contracts/text-files';
-import { createIncomingUri, dialogs, selectFiles, USER_DIRECTORY, writeUserFile } from './native/user-files';
+import { readText, writeText } from '../contracts/text-files';
+import {
+  createIncomingUri,
+  dialogs,
+  PICKER_INBOX,
+  selectFiles,
+  USER_DIRECTORY,
+  writeUserFile,
+} from './native/user-files';
 import { testOn } from './support/platform-tests';
 
 const createPorts = () => createPhonePlatform().platform;
@@ -42,6 +49,13 @@ describe('picking', () => {
     await storeExternalFile(documents, file, 'books/1/book');
     await file.release();
     expect(await documents.hasFile('books/1/book')).toBe(true);
+  });
+
+  testOn('ios', "a picked file outlives the system's inbox", async () => {
+    selectFiles({ 'book.txt': 'text' });
+    const [file] = await createPorts().filePicker.pickFiles('books');
+    PICKER_INBOX.delete();
+    expect(await readText(file.openSource())).toBe('text');
   });
 
   test('a picked directory yields originals with composed names', async () => {
@@ -140,6 +154,17 @@ describe('exporting', () => {
       'book (2).txt': 'exported',
     });
   });
+});
+
+test('a read after close never reaches the native handle', async () => {
+  const { documents } = createPorts();
+  await writeText(documents, 'books/file', 'text');
+  const handle = { readBytes: jest.fn(), close() {} };
+  jest.spyOn(File.prototype, 'open').mockReturnValue(handle);
+  const source = await documents.openSource('books/file');
+  source.close();
+  await expect(source.readBytes(0, 4)).rejects.toMatchObject({ kind: 'file-unreadable' });
+  expect(handle.readBytes).not.toHaveBeenCalled();
 });
 
 describe('write errors', () => {

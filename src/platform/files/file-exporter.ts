@@ -1,4 +1,4 @@
-import { File, Paths, type Directory } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -36,7 +36,7 @@ export function createPhoneFileExporter(cacheRoot: Directory): FileExporter {
  * stays under the directory of `cachePath`, which the next launch empties.
  */
 async function shareFile(file: File, { fileName, mimeType }: ExportRequest): Promise<void> {
-  const namedFile = getChildFile(`${file.parentDirectory.uri}${createId()}/`, fileName);
+  const namedFile = getChildFile(new Directory(file.parentDirectory, createId()), fileName);
   await moveLocalFile(file, namedFile);
   await shareAsync(namedFile.uri, { mimeType });
 }
@@ -68,14 +68,14 @@ function findUnusedFile(directory: Directory, fileName: string): File {
   const extensionIndex = fileName.includes('.') ? fileName.lastIndexOf('.') : fileName.length;
   const stem = fileName.slice(0, extensionIndex);
   const extension = fileName.slice(extensionIndex);
-  let file = getChildFile(directory.uri, fileName);
+  let file = getChildFile(directory, fileName);
   for (let copyNumber = 2; file.exists; copyNumber += 1) {
-    file = getChildFile(directory.uri, `${stem} (${copyNumber})${extension}`);
+    file = getChildFile(directory, `${stem} (${copyNumber})${extension}`);
   }
   return file;
 }
 
 /** `new File(directory, name)` leaves "[" and "]" unescaped, which Android rejects as a URI. */
-function getChildFile(directoryUri: string, fileName: string): File {
-  return new File(`${directoryUri}${encodeURIComponent(fileName)}`);
+function getChildFile(directory: Directory, fileName: string): File {
+  return new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
 }

@@ -13,16 +13,22 @@ export function openLocalSource(file: File): Promise<FileSource> {
     assertFileExists(file);
     const { size } = file;
     const handle = file.open(FileMode.ReadOnly);
+    let isClosed = false;
     return {
       size,
       // The seek and the read are synchronous, so overlapping calls cannot interleave.
       readBytes: (offset, length) =>
         translateReadErrors(() => {
+          // On iOS, seeking a closed handle raises a native exception that JavaScript cannot catch.
+          if (isClosed) throw new AppError('file-unreadable', `source of uri "${file.uri}" is closed`);
           if (offset >= size) return new Uint8Array(0);
           handle.offset = offset;
           return handle.readBytes(Math.min(length, size - offset));
         }),
-      close: () => handle.close(),
+      close() {
+        if (!isClosed) handle.close();
+        isClosed = true;
+      },
     };
   });
 }

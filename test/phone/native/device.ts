@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { AppState, Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, PermissionsAndroid, Platform, ScrollView } from 'react-native';
 
 import { createEmitter } from '../../../src/core/async/emitter';
 import { registerNativeModule } from './module-registry';
@@ -33,8 +33,17 @@ export function setAppState(state: 'active' | 'inactive' | 'background'): void {
 
 AppState.addEventListener = (_type, listener) => ({ remove: device.appStateChanged.subscribe(listener) });
 Dimensions.set({ window: WINDOW, screen: WINDOW });
-if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { value: ANDROID_API_LEVEL });
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { get: () => ANDROID_API_LEVEL });
+PermissionsAndroid.request = async () => 'granted';
 globalThis.requestIdleCallback = setImmediate;
+// Under Jest, Reanimated treats a scroll view as a DOM element.
+Object.assign(ScrollView.prototype, {
+  getScrollableNode() {
+    return this;
+  },
+  addEventListener() {},
+  removeEventListener() {},
+});
 
 export const volumeKeysModule = registerNativeModule('VolumeKeys', {});
 

@@ -9,7 +9,7 @@ type FileContent = string | Uint8Array;
 
 /** The mock of expo-file-system puts the app's container at "file:///mock/". */
 export const USER_DIRECTORY = new Directory('file:///user-storage/');
-const PICKER_INBOX = new Directory('file:///mock/tmp/app.offlinenovelreader-Inbox/');
+export const PICKER_INBOX = new Directory('file:///mock/tmp/app.offlinenovelreader-Inbox/');
 const CONTENT_URI_PREFIX = 'content://provider/document/';
 
 function createDialogState() {

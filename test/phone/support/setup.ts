@@ -8,6 +8,12 @@ import { resetDatabase } from '../native/sqlite';
 import { resetUserFiles } from '../native/user-files';
 
 jest.mock('react-native/Libraries/Text/Text', () => jest.requireActual('../native/text'));
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('../native/modal'));
+
+// In development, expo-sqlite connects its inspector to Metro.
+jest.mock('expo/devtools', () => ({
+  getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }),
+}));
 
 jest.mock('react-native-safe-area-context', () => {
   const metrics = {
@@ -24,6 +30,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 120, height: 100 }),
 }));
+
+// @exodus/bytes selects its code path at load. A phone has no Buffer, but the fixtures need it afterwards.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;
 
 beforeEach(() => {
   // Native events and promises update the tree outside `act`, as on a phone. Tests wait for their results.
