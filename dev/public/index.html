@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* A phone keeps a covered screen laid out. With `display: none`, its lists would measure every row as 0. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

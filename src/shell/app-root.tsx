@@ -5,12 +5,14 @@ import {
   type NavigationState,
   type Theme,
 } from '@react-navigation/native';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState } from 'react';
 
 import { resolveUiLanguage } from '../core/preferences';
 import { selectReaderPrefs } from '../library/preferences-service';
 import { usePreferences, useServices } from '../library/services-context';
+import { OverlayQueueProvider } from '../ui/overlays/overlay-queue';
 import { createToastStore, ToastContext } from '../ui/overlays/toast-context';
 import { ToastHost } from '../ui/overlays/toast-host';
 import { LanguageContext } from '../ui/strings/language-context';
@@ -29,19 +31,24 @@ export function AppRoot() {
   const themeName = usePreferences((preferences) => selectReaderPrefs(preferences, frontBookId).theme);
   const languageSetting = usePreferences((preferences) => preferences.app.uiLanguage);
   const palette = PALETTES[themeName];
+  // In the source of both packages, the style is the colour of the bar's icons.
+  const systemIconStyle = palette.isDark ? 'light' : 'dark';
   const navigationTheme = useMemo(() => createNavigationTheme(palette), [palette]);
 
   return (
     <LanguageContext value={resolveUiLanguage(languageSetting, deviceSettings.getLanguages())}>
       <ThemeContext value={themeName}>
         <ToastContext value={toastStore}>
-          <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+          <StatusBar style={systemIconStyle} />
+          <NavigationBar style={systemIconStyle} />
           <NavigationContainer
             theme={navigationTheme}
             documentTitle={DOCUMENT_TITLE_OPTIONS}
             onStateChange={(state) => setFrontBookId(getFrontBookId(state))}
           >
-            <RootStack />
+            <OverlayQueueProvider>
+              <RootStack />
+            </OverlayQueueProvider>
           </NavigationContainer>
           <BackgroundTasks />
           <ToastHost />

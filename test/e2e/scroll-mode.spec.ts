@@ -7,6 +7,7 @@ import {
   pressBarButton,
   setSlider,
   showBars,
+  tapScreen,
 } from './support/app';
 import { changeDisplaySettings, readTopLine, scrollText } from './support/reader';
 import { expect, test } from './support/test';
@@ -78,6 +79,11 @@ test('auto-scroll moves on from the current line', async ({ page }) => {
   await getButton(page, 'Auto-scroll').click();
   await expect.poll(() => readTopLine(page)).not.toBe(firstLine);
   await expect(page.getByTestId('footer-percent')).toHaveText('50%');
+});
+
+test('a centre tap shows the bars', async ({ page }) => {
+  await tapScreen(page, 0.5);
+  await expect(getButton(page, 'Contents')).toBeVisible();
 });
 
 test('scroll mode passes axe', async ({ page }) => {

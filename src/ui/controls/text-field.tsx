@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { commonStrings } from '../strings/common';
 import { useStrings } from '../strings/language-context';
+import { getTextInputColors } from '../theme/text-input-colors';
 import { useTheme } from '../theme/theme-context';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, TYPE_SCALE } from '../theme/tokens';
 import { Icon, type IconGlyph } from './icon';
@@ -34,9 +35,7 @@ export function TextField({ label, icon, ...inputProps }: TextFieldProps) {
       <TextInput
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={theme.muted}
-        cursorColor={theme.accent}
-        keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+        {...getTextInputColors(theme)}
         autoCapitalize="none"
         autoCorrect={false}
         maxFontSizeMultiplier={2}

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 're
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SCRIM_COLOR } from '../theme/tokens';
+import { OverlayQueueProvider, useIsFirstOverlay } from './overlay-queue';
 import { ToastHost } from './toast-host';
 
 /** Closes the overlay, and runs `action` once another modal or a system sheet can be presented. */
@@ -17,9 +18,11 @@ interface OverlayProps {
   children: (close: CloseOverlay) => ReactNode;
 }
 
-/** The modal layer under sheets and dialogs. It is visible for as long as it is mounted. */
+/** The modal layer under sheets and dialogs. It shows from when earlier overlays have closed until it unmounts. */
 export function Overlay({ label, onClose, hasScrim = true, ignoresBackdropPress, children }: OverlayProps) {
   const [dismissal, setDismissal] = useState<{ action?: () => void } | null>(null);
+  const isFirstOverlay = useIsFirstOverlay();
+  if (!isFirstOverlay) return null;
 
   function finishClosing(action?: () => void) {
     onClose();
@@ -48,7 +51,7 @@ export function Overlay({ label, onClose, hasScrim = true, ignoresBackdropPress,
           style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
         />
         <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={() => close()} style={styles.content}>
-          {children(close)}
+          <OverlayQueueProvider>{children(close)}</OverlayQueueProvider>
         </KeyboardAvoidingView>
         <ToastHost />
       </GestureHandlerRootView>

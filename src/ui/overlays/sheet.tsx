@@ -32,7 +32,17 @@ interface SheetProps {
 }
 
 /** A bottom sheet. Dragging its header down closes it. */
-export function Sheet({ title, onClose, heightFraction, hasScrim, children }: SheetProps) {
+export function Sheet({ onClose, hasScrim, ...panelProps }: SheetProps) {
+  return (
+    <Overlay label={panelProps.title} onClose={onClose} hasScrim={hasScrim}>
+      {(close) => <SheetPanel {...panelProps} close={close} />}
+    </Overlay>
+  );
+}
+
+type SheetPanelProps = Omit<SheetProps, 'onClose' | 'hasScrim'> & { close: CloseOverlay };
+
+function SheetPanel({ title, heightFraction, close, children }: SheetPanelProps) {
   const theme = useTheme();
   const strings = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
@@ -46,7 +56,7 @@ export function Sheet({ title, onClose, heightFraction, hasScrim, children }: Sh
     .activeOffsetY(8)
     .onUpdate((event) => translateY.set(Math.max(event.translationY, 0)))
     .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(close);
       else translateY.set(withTiming(0, EASE_OUT_TIMING));
     });
 
@@ -62,23 +72,19 @@ export function Sheet({ title, onClose, heightFraction, hasScrim, children }: Sh
   };
 
   return (
-    <Overlay label={title} onClose={onClose} hasScrim={hasScrim}>
-      {(close) => (
-        <View style={[styles.frame, frameStyle]}>
-          <Animated.View style={[styles.panel, panelStyle, animatedStyle]}>
-            <GestureDetector gesture={drag}>
-              <View style={styles.header}>
-                <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton icon={X} color="muted" label={strings.close} onPress={close} />
-              </View>
-            </GestureDetector>
-            {typeof children === 'function' ? children(close) : children}
-          </Animated.View>
-        </View>
-      )}
-    </Overlay>
+    <View style={[styles.frame, frameStyle]}>
+      <Animated.View style={[styles.panel, panelStyle, animatedStyle]}>
+        <GestureDetector gesture={drag}>
+          <View style={styles.header}>
+            <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} color="muted" label={strings.close} onPress={close} />
+          </View>
+        </GestureDetector>
+        {typeof children === 'function' ? children(close) : children}
+      </Animated.View>
+    </View>
   );
 }
 

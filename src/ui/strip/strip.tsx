@@ -19,6 +19,8 @@ interface StripProps<Item> {
   source: StripSource<Item>;
   viewportHeight: number;
   renderItem: (item: Item) => ReactNode;
+  /** Wraps the items, inside the scroll view. */
+  renderCanvas?: (items: ReactNode) => ReactNode;
   onViewportChange: (viewport: StripViewportEvent<Item>) => void;
   onError: (error: unknown) => void;
   /** In pixels per second. */
@@ -35,6 +37,8 @@ export function Strip<Item>(props: StripProps<Item>) {
   const { source, viewportHeight, renderItem, autoScrollSpeed = 0, isScrollEnabled, testID, ref } = props;
   const [controller] = useState(() => new StripController(source, viewportHeight));
   const [isDragging, setIsDragging] = useState(false);
+  // Android sends no end event for a drag that another gesture takes over.
+  if (isDragging && isScrollEnabled === false) setIsDragging(false);
   const { itemWindow } = controller;
   const { items, scrollTarget } = useStore(itemWindow.store);
   const canvasHeight = Math.max(scrollTarget.y + viewportHeight, ...items.map(getBottom));
@@ -72,6 +76,11 @@ export function Strip<Item>(props: StripProps<Item>) {
     getMountedItems: () => items.map((placed) => ({ ...placed, top: placed.top - itemWindow.getScrollY() })),
   }));
 
+  const itemViews = items.map(({ item, top, height }) => (
+    <View key={source.getKey(item)} style={[styles.item, { top, height }]}>
+      {renderItem(item)}
+    </View>
+  ));
   return (
     <Animated.ScrollView
       ref={scrollViewRef}
@@ -87,13 +96,7 @@ export function Strip<Item>(props: StripProps<Item>) {
       onScrollEndDrag={() => setIsDragging(false)}
       onContentSizeChange={repeatPendingJump}
     >
-      <View style={{ height: canvasHeight }}>
-        {items.map(({ item, top, height }) => (
-          <View key={source.getKey(item)} style={[styles.item, { top, height }]}>
-            {renderItem(item)}
-          </View>
-        ))}
-      </View>
+      <View style={{ height: canvasHeight }}>{props.renderCanvas?.(itemViews) ?? itemViews}</View>
     </Animated.ScrollView>
   );
 }

@@ -63,19 +63,22 @@ export function ReaderContent({
     setPressedPosition(contentRef.current?.findPositionAt(x - textArea.x, y - textArea.y));
   }
 
+  const tapHandlers = { onTap: handleTap, onLongPress: handleLongPress };
   return (
     <>
-      <TapSurface onTap={handleTap} onLongPress={handleLongPress}>
-        {layout.isScrolling ? (
-          <ScrollingContent
-            ref={contentRef}
-            layout={layout}
-            autoScrollSpeed={isAutoScrolling ? prefs.autoScrollSpeed : 0}
-          />
-        ) : (
+      <TapSurface {...tapHandlers}>
+        {!layout.isScrolling && (
           <PagedContent ref={contentRef} layout={layout} transition={prefs.transition} onSwipe={turnPage} />
         )}
       </TapSurface>
+      {layout.isScrolling && (
+        <ScrollingContent
+          ref={contentRef}
+          layout={layout}
+          tapHandlers={tapHandlers}
+          autoScrollSpeed={isAutoScrolling ? prefs.autoScrollSpeed : 0}
+        />
+      )}
       <PageFooter layout={layout}>
         <PageTurnButtons onTurn={turnPage} onToggleBars={onToggleBars} />
       </PageFooter>

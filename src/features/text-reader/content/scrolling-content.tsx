@@ -17,6 +17,7 @@ import type { StripSource, StripViewport } from '../../../ui/strip/strip-window'
 import { useSession } from '../session/session-context';
 import type { ContentHandle } from './content-actions';
 import { PageContent } from './page-content';
+import { TapSurface, type TapHandlers } from './tap-surface';
 import { useSpeechFollowing } from './use-speech-following';
 import type { TextLayout } from './use-text-layout';
 
@@ -28,11 +29,12 @@ interface ScrollingContentProps {
   layout: TextLayout;
   /** In lines per minute; 0 for none. */
   autoScrollSpeed: number;
+  tapHandlers: TapHandlers;
   ref: Ref<ContentHandle>;
 }
 
 /** Scroll mode: the pages of the layout, stacked without their unused space. */
-export function ScrollingContent({ layout, autoScrollSpeed, ref }: ScrollingContentProps) {
+export function ScrollingContent({ layout, autoScrollSpeed, tapHandlers, ref }: ScrollingContentProps) {
   const { typesetter, textArea } = layout;
   const { metrics } = typesetter;
   const lineHeight = metrics.size * metrics.lineSpacing;
@@ -94,6 +96,7 @@ export function ScrollingContent({ layout, autoScrollSpeed, ref }: ScrollingCont
             <PageContent page={page} metrics={metrics} />
           </View>
         )}
+        renderCanvas={(items) => <TapSurface {...tapHandlers}>{items}</TapSurface>}
       />
     </View>
   );

@@ -9,14 +9,16 @@ export interface Point {
   y: number;
 }
 
-interface TapSurfaceProps {
+export interface TapHandlers {
   onTap: (point: Point) => void;
   onLongPress: (point: Point) => void;
-  children: ReactNode;
 }
 
-/** Reports presses, in screen coordinates, that no link or image among its children takes. */
-export function TapSurface({ onTap, onLongPress, children }: TapSurfaceProps) {
+/**
+ * Reports presses, in screen coordinates, that no link or image among its children takes.
+ * Never put a scroll view inside it: a native one does not scroll while an ancestor is the touch responder.
+ */
+export function TapSurface({ onTap, onLongPress, children }: TapHandlers & { children?: ReactNode }) {
   const startPointRef = useRef<Point>({ x: 0, y: 0 });
 
   function recordStartPoint({ nativeEvent }: GestureResponderEvent): boolean {
