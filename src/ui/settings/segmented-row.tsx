@@ -5,11 +5,16 @@ import { SegmentedControl } from '../controls/segmented-control';
 import { SPACING } from '../theme/tokens';
 import { SettingField } from './setting-field';
 
-export function SegmentedRow<Value extends string>(props: ComponentProps<typeof SegmentedControl<Value>>) {
+type SegmentedRowProps<Value extends string> = ComponentProps<typeof SegmentedControl<Value>> & {
+  /** A few words at the end of the caption. */
+  note?: string;
+};
+
+export function SegmentedRow<Value extends string>({ note, ...controlProps }: SegmentedRowProps<Value>) {
   return (
-    <SettingField label={props.label}>
+    <SettingField label={controlProps.label} valueText={note}>
       <View style={styles.control}>
-        <SegmentedControl {...props} />
+        <SegmentedControl {...controlProps} />
       </View>
     </SettingField>
   );
