@@ -32,7 +32,7 @@ const MAX_HEADING_LINE_SPACING = 1.5;
 const MAX_INSET_FRACTION = 0.35;
 const HANGUL_PATTERN = /[가-힣]/;
 /** Text whose first letter is Hebrew or Arabic. */
-const RIGHT_TO_LEFT_PATTERN = /^[^A-Za-z]{0,8}[\u0590-\u06FF]/;
+const RIGHT_TO_LEFT_PATTERN = /^[^A-Za-z\u3040-\uD7A3]{0,8}[\u0590-\u06FF]/;
 const LIST_MARKER_EM = 0.75;
 /** Distinguishes a new line of verse from a wrapped one. */
 const VERSE_LINE_GAP_EM = 0.3;

@@ -1,3 +1,5 @@
+import { deflateRawSync } from 'node:zlib';
+
 import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 
@@ -117,6 +119,15 @@ describe('invalid input', () => {
     await expect(readEntryChunks(source, entry, READ_OPTIONS).next()).rejects.toMatchObject({
       kind: 'corrupt-file',
     });
+  });
+
+  test('stops reading an entry whose deflate stream ends long before its data', async () => {
+    const content = Buffer.concat([deflateRawSync('tide'), Buffer.alloc(2 ** 23)]);
+    const source = createCountingSource(createZip([{ name: 'padded', content, compressionMethod: 0 }]));
+    const [entry] = await listZipEntries(source);
+    const read = readEntryBytes(source, { ...entry, compressionMethod: 8 }, READ_OPTIONS);
+    await expect(read).rejects.toMatchObject({ kind: 'corrupt-file' });
+    expect(source.readByteCount).toBeLessThan(2 ** 20);
   });
 
   test.each([{}, { useZip64: true }])(

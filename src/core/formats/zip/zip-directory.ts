@@ -110,8 +110,9 @@ function parseCentralHeaders(chunk: Uint8Array): { headers: ZipEntry[]; parsedBy
 function decodeEntryName(bytes: Uint8Array, hasUtf8Flag: boolean): string {
   const utf8Name = utf8Decoder.decode(bytes);
   const isCp949 = utf8Name.includes('\uFFFD') || (!hasUtf8Flag && MISREAD_HANGUL_PATTERN.test(utf8Name));
-  const name = isCp949 ? cp949Decoder.decode(bytes) : utf8Name;
-  return name.replaceAll('\\', '/').normalize('NFC');
+  const name = (isCp949 ? cp949Decoder.decode(bytes) : utf8Name).replaceAll('\\', '/');
+  // ASCII needs no normalization, which is a slow platform call on Hermes.
+  return name.length === bytes.length ? name : name.normalize('NFC');
 }
 
 /** Overwrites the saturated 32-bit fields of `entry` from the extra fields in the range `start` to `end`. */

@@ -3,7 +3,7 @@ import type { Attributes } from './markup-reader';
 const URL_SCHEME_PATTERN = /^(?:[a-z][a-z\d+.-]*:|\/\/)/i;
 
 /** A location in the archive. `fragment` is empty for the start of the file. */
-export interface HrefTarget {
+interface HrefTarget {
   path: string;
   fragment: string;
 }

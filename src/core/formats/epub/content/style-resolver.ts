@@ -67,7 +67,7 @@ export class StyleResolver {
     }
     const scopeSelectors = new Set([
       ...ownSelectors.filter((selector) =>
-        this.sheets.some((sheet) => sheet.ancestorSelectors.includes(selector)),
+        this.sheets.some((sheet) => Object.hasOwn(sheet.ancestorSelectors, selector)),
       ),
       ...ancestorSelectors,
     ]);

@@ -14,28 +14,28 @@ const MIN_SCENE_BREAK_MARGIN_EM = 1.5;
 export interface StyleSheet {
   importHrefs: string[];
   stylesBySelector: Record<string, ElementStyle>;
-  /** The first part of each descendant selector. */
-  ancestorSelectors: string[];
+  /** The set of the first parts of descendant selectors. */
+  ancestorSelectors: Record<string, true>;
 }
 
 export function parseStyleSheet(css: string): StyleSheet {
   const source = css.replace(COMMENT_PATTERN, '');
   const stylesBySelector: Record<string, ElementStyle> = {};
-  const ancestorSelectors = new Set<string>();
+  const ancestorSelectors: Record<string, true> = {};
   for (const { selectorList, declarations } of listTopLevelRules(source)) {
     const style = parseDeclarations(declarations);
     if (Object.keys(style).length === 0) continue;
     for (const parts of selectorList.split(',').map(parseSelector)) {
       const [ancestor, descendant] = parts;
       if (!ancestor) continue;
-      if (descendant) ancestorSelectors.add(ancestor);
+      if (descendant) ancestorSelectors[ancestor] = true;
       const selector = parts.join(' ');
       const selectorStyle = selector.includes('.') ? style : restrictTagRule(style);
       stylesBySelector[selector] = { ...stylesBySelector[selector], ...selectorStyle };
     }
   }
   const importHrefs = Array.from(source.matchAll(IMPORT_PATTERN), ([, href = '']) => href);
-  return { importHrefs, stylesBySelector, ancestorSelectors: [...ancestorSelectors] };
+  return { importHrefs, stylesBySelector, ancestorSelectors };
 }
 
 /** Parses the body of a rule, or a `style` attribute. */
