@@ -97,7 +97,7 @@ test('the background task ends only after the bookkeeping', async () => {
 test.each([32, 33])(
   'notification permission is requested only from Android 13, and may be denied (version %i)',
   async (version) => {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    Object.defineProperty(Platform, 'Version', { value: version });
     const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
     await createPhoneSpeechPorts().mediaSession.requestNotificationPermission();
     expect(request.mock.calls).toEqual(
