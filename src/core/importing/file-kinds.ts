@@ -22,6 +22,15 @@ const SIGNATURE_BYTES = 6;
 const RAR_SIGNATURE = 'Rar!\x1A\x07';
 const SEVEN_ZIP_SIGNATURE = '7z\xBC\xAF\x27\x1C';
 
+export function getBaseName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** Whether the extension of `fileName` promises a signature that `detectContentKind` knows. */
+export function promisesSignature(fileName: string): boolean {
+  return getNameKind(fileName) === 'archive' || /\.(?:jpe?g|png|webp|gif)$/i.test(fileName);
+}
+
 export function getNameKind(fileName: string): NameKind {
   if (hasImageExtension(fileName)) return 'image';
   return KINDS_BY_EXTENSION.get(parseEntryName(fileName).extension) ?? 'unknown';

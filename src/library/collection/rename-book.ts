@@ -1,13 +1,17 @@
 import { normalizeTitle } from '../../core/importing/titles';
 import { updateBook } from '../../store/queries/books';
-import type { LibraryContext } from '../context';
+import type { Services } from '../services';
 
-/** `title` must not be blank. */
+/** `name` must not be blank. */
 export async function renameBook(
-  { database, events }: LibraryContext,
+  { database, events, textSessions }: Services,
   bookId: string,
-  title: string,
+  name: string,
 ): Promise<void> {
-  await updateBook(database.orm, bookId, { title: normalizeTitle(title) });
+  const title = normalizeTitle(name);
+  await updateBook(database.orm, bookId, { title });
   events.booksChanged.emit();
+  // Read-aloud keeps a book's session open while the library is in front.
+  const session = await textSessions.findSession(bookId);
+  session?.store.setState(({ book }) => ({ book: { ...book, title } }));
 }

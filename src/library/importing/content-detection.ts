@@ -5,7 +5,8 @@ import { AppError, isAppError } from '../../core/errors';
 import { isBackupArchive } from '../../core/formats/backup/entry-names';
 import { listZipEntries, type ZipEntry } from '../../core/formats/zip/zip-directory';
 import { isBundle, type BundleFile } from '../../core/importing/bundle-plan';
-import { detectContentKind, getNameKind } from '../../core/importing/file-kinds';
+import { detectContentKind, promisesSignature } from '../../core/importing/file-kinds';
+import { getFileRole } from '../../core/importing/file-roles';
 import { LIMITS } from '../../core/limits';
 import type { LibraryContext } from '../context';
 import type { AnalysisOptions, BookAnalysis } from '../formats/book-analysis';
@@ -75,10 +76,15 @@ async function detectArchive(
     throw new AppError('unsupported-format', `"${fileName}" is a document of another application`);
   }
 
-  const files = entries.map((entry) => ({ entry, path: entry.name, size: entry.uncompressedSize }));
+  const files: BundleEntry[] = [];
+  for (const entry of entries) {
+    const { name, uncompressedSize: size } = entry;
+    files.push({ entry, name, size, role: getFileRole(name, size) });
+    await checkpoint();
+  }
   // A CBZ declares itself a comic, so its text files are notes, however long.
   const isCbz = fileName.toLowerCase().endsWith('.cbz');
-  const holdsBooks = isBundle(isCbz ? files.filter((file) => getNameKind(file.path) === 'archive') : files);
+  const holdsBooks = isBundle(isCbz ? files.filter((file) => file.role === 'archive') : files);
   return holdsBooks ? { kind: 'bundle', files } : { kind: 'book', analyzeBook: analyzeComic };
 }
 
@@ -86,8 +92,7 @@ async function detectText(context: LibraryContext, content: ItemContent): Promis
   const { source, fileName } = content;
   assertFileSize(content, LIMITS.txtFileBytes);
   const analyzeBook: BookAnalyzer = (options) => analyzeTxtBook(context, source, options);
-  const nameKind = getNameKind(fileName);
-  if (nameKind !== 'archive' && nameKind !== 'image') return { kind: 'book', analyzeBook };
+  if (!promisesSignature(fileName)) return { kind: 'book', analyzeBook };
 
   const corruption = new AppError('corrupt-file', `"${fileName}" lacks the signature of its extension`);
   const [firstByte] = await source.readBytes(0, 1);

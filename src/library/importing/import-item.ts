@@ -3,8 +3,7 @@ import { createMemorySource, withFileSource } from '../../core/files/byte-source
 import { storeExternalFile, writeFileAtomically } from '../../core/files/file-operations';
 import type { ZipEntry } from '../../core/formats/zip/zip-directory';
 import { readEntryBytes, readEntryChunks } from '../../core/formats/zip/zip-entry-reader';
-import { getBaseName } from '../../core/importing/bundle-plan';
-import { getNameKind } from '../../core/importing/file-kinds';
+import { getBaseName, getNameKind } from '../../core/importing/file-kinds';
 import { getFileTitle } from '../../core/importing/titles';
 import { createId } from '../../core/ids';
 import { LIMITS } from '../../core/limits';

@@ -7,11 +7,13 @@ import { addBook } from './add-book';
 import { detectContent, type BookAnalyzer } from './content-detection';
 import type { ImportContext } from './import-context';
 import { createBorrowedFile, createImageGroupItem, type ImportItem, type ItemContent } from './import-item';
-import type { ImportListener } from './import-listener';
+import type { ImportListener, ImportProgress } from './import-listener';
 import type { ImportOutcome, ImportReport, RefusedFile } from './import-report';
 import { createUnpackingBudget, listArchiveItems, type ItemList, type UnpackingBudget } from './item-lists';
 
-const PROGRESS_INTERVAL_MS = 100;
+const PROGRESS_INTERVAL_MS = 200;
+/** In a larger import the files pass too quickly to read, and showing each one would slow it down. */
+const MAX_INDIVIDUALLY_SHOWN_FILE_COUNT = 20;
 const LIBRARY_REFRESH_INTERVAL_MS = 1000;
 
 /** The bundles around an item. */
@@ -25,6 +27,7 @@ interface Enclosure {
 /** One import, from its list of items to its report. */
 export class ImportRun {
   private readonly checkpoint: Checkpoint;
+  private readonly updateProgress: (progress: ImportProgress) => void;
   private readonly refreshLibrary: () => void;
   /** The books of one import share their time, so that they sort by title among themselves. */
   private readonly startTime: number;
@@ -43,6 +46,9 @@ export class ImportRun {
     const { platform, events } = context;
     this.startTime = platform.clock.now();
     this.checkpoint = createCheckpoint(platform.clock, signal);
+    this.updateProgress = createThrottle(platform.clock, PROGRESS_INTERVAL_MS, (progress) =>
+      getListener().onProgress(progress),
+    );
     this.refreshLibrary = createThrottle(
       platform.clock,
       LIBRARY_REFRESH_INTERVAL_MS,
@@ -56,7 +62,7 @@ export class ImportRun {
     listItems: (checkpoint: Checkpoint) => Promise<ItemList>,
   ): Promise<ImportReport> {
     try {
-      this.reportProgress(name, 0);
+      this.reportFileStart(name);
       await this.importList(await listItems(this.checkpoint), {
         archiveDepth: 0,
         shelfName: null,
@@ -86,10 +92,10 @@ export class ImportRun {
 
   private importItem(item: ImportItem, enclosure: Enclosure): Promise<void> {
     const { checkpoint, context } = this;
-    const { clock, documents } = context.platform;
-    const reportFraction = (fraction: number) => this.reportProgress(item.fileName, fraction);
-    const options = { checkpoint, onProgress: createThrottle(clock, PROGRESS_INTERVAL_MS, reportFraction) };
-    reportFraction(0);
+    const { documents } = context.platform;
+    const onProgress = (fraction: number) => this.updateProgress(this.getProgress(item.fileName, fraction));
+    const options = { checkpoint, onProgress };
+    this.reportFileStart(item.fileName);
 
     return item.withContent(options, async (content) =>
       match(await detectContent(context, content, enclosure.archiveDepth, checkpoint))
@@ -101,9 +107,9 @@ export class ImportRun {
           const comic = createImageGroupItem(documents, content.title, [image]);
           return this.importItem(comic, enclosure);
         })
-        .with({ kind: 'bundle' }, ({ files }) => {
+        .with({ kind: 'bundle' }, async ({ files }) => {
           const budget = enclosure.budget ?? createUnpackingBudget();
-          const list = listArchiveItems(documents, content, files, budget, checkpoint);
+          const list = await listArchiveItems(documents, content, files, budget, checkpoint);
           // The bundle's items count instead of the bundle.
           this.remainingFileCount -= 1;
           return this.importList(list, { ...enclosure, archiveDepth: enclosure.archiveDepth + 1, budget });
@@ -143,15 +149,15 @@ export class ImportRun {
     this.remainingFileCount = Math.max(this.remainingFileCount - 1, 0);
   }
 
-  private reportProgress(fileName: string, fraction: number): void {
+  private reportFileStart(fileName: string): void {
+    const progress = this.getProgress(fileName, 0);
+    if (progress.fileCount > MAX_INDIVIDUALLY_SHOWN_FILE_COUNT) this.updateProgress(progress);
+    else this.getListener().onProgress(progress);
+  }
+
+  private getProgress(fileName: string, fraction: number): ImportProgress {
     const finishedFileCount = this.outcomes.length;
     const fileCount = finishedFileCount + Math.max(this.remainingFileCount, 1);
-    this.getListener().onProgress({
-      fileName,
-      fraction,
-      finishedFileCount,
-      fileCount,
-      lastRefusal: this.lastRefusal,
-    });
+    return { fileName, fraction, finishedFileCount, fileCount, lastRefusal: this.lastRefusal };
   }
 }

@@ -3,8 +3,9 @@ import { match } from 'ts-pattern';
 import type { Checkpoint } from '../../core/async/checkpoint';
 import { AppError } from '../../core/errors';
 import { withFileSource } from '../../core/files/byte-sources';
-import { getBaseName, planBundle, type BundleFile } from '../../core/importing/bundle-plan';
-import { detectContentKind, getNameKind } from '../../core/importing/file-kinds';
+import { planBundle, type BundleFile } from '../../core/importing/bundle-plan';
+import { detectContentKind, getBaseName, getNameKind } from '../../core/importing/file-kinds';
+import { getFileRole } from '../../core/importing/file-roles';
 import { getImageGroupTitle, normalizeTitle } from '../../core/importing/titles';
 import { LIMITS } from '../../core/limits';
 import { sortNaturally } from '../../core/natural-order';
@@ -69,12 +70,13 @@ export async function listDirectoryItems(
   const bundleFiles = [];
   for (const file of files) {
     // The plan depends only on the sizes of text files, so no other file is opened for it.
-    const size =
-      getNameKind(file.name) === 'text' ? await probeFile(file, async (source) => source.size) : null;
-    bundleFiles.push({ file, size: size ?? 0, path: [...file.directoryNames.slice(1), file.name].join('/') });
+    const isText = getNameKind(file.name) === 'text';
+    const size = (isText ? await probeFile(file, async (source) => source.size) : null) ?? 0;
+    const name = [...file.directoryNames.slice(1), file.name].join('/');
+    bundleFiles.push({ file, name, size, role: getFileRole(name, size) });
     await checkpoint();
   }
-  return listPlannedItems(normalizeTitle(files[0]?.directoryNames[0] ?? ''), bundleFiles, {
+  return listPlannedItems(normalizeTitle(files[0]?.directoryNames[0] ?? ''), bundleFiles, checkpoint, {
     createBookItem: ({ file }) => createFileItem(documents, file),
     createComicItem: (title, images) =>
       createImageGroupItem(
@@ -86,19 +88,19 @@ export async function listDirectoryItems(
 }
 
 /** Lists the items of a ZIP bundle, and charges them to `budget`. */
-export function listArchiveItems(
+export async function listArchiveItems(
   documents: FileStore,
   { source, title, fileName }: ItemContent,
   files: readonly BundleEntry[],
   budget: UnpackingBudget,
   checkpoint: Checkpoint,
-): ItemList {
+): Promise<ItemList> {
   if (files.every(({ entry }) => entry.isEncrypted)) {
     throw new AppError('password-protected', `every entry of "${fileName}" is encrypted`);
   }
   chargeBudget(budget, files);
   const toImage = ({ entry }: BundleEntry) => createEntryImage(source, entry, checkpoint);
-  return listPlannedItems(title, files, {
+  return listPlannedItems(title, files, checkpoint, {
     createBookItem: ({ entry }) => createEntryItem(documents, source, entry),
     createComicItem: (comicTitle, images) => createImageGroupItem(documents, comicTitle, images.map(toImage)),
   });
@@ -116,15 +118,16 @@ function chargeBudget(budget: UnpackingBudget, files: readonly BundleFile[]): vo
   budget.remainingEntryCount -= files.length;
 }
 
-function listPlannedItems<File extends BundleFile>(
+async function listPlannedItems<File extends BundleFile>(
   bundleTitle: string,
   files: readonly File[],
+  checkpoint: Checkpoint,
   factory: ItemFactory<File>,
-): ItemList {
-  const plan = planBundle(files);
+): Promise<ItemList> {
+  const plan = await planBundle(files, checkpoint);
   const list: ItemList = { items: [], extraFileNames: [], shelfName: null };
   for (const planned of plan) {
-    const name = getBaseName(planned.path);
+    const name = getBaseName(planned.name);
     match(planned)
       .with({ kind: 'book' }, ({ file }) => list.items.push(factory.createBookItem(file)))
       .with({ kind: 'comic' }, (comic) =>

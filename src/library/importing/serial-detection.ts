@@ -50,7 +50,7 @@ async function alignFiles(
 ): Promise<Continuation | null> {
   const bookEncoding = book.encoding ?? detectedEncoding;
   const previous = createTxtSource(bookFile, bookEncoding);
-  // Equal bytes need no decoding. One more section is compared, because its end may depend on later bytes.
+  // Equal bytes need no decoding. One equal section is still compared, as the measure for a changed ending.
   const commonBytes = await countCommonBytes(bookFile, file, options);
   const equalSectionCount = Math.max((await previous.findSectionAtOffset(commonBytes)) - 1, 0);
 
