@@ -16,7 +16,8 @@ export interface BackupProgress {
 
 /** Runs a backup or a restore, and holds its progress. `progress` is null while none is running. */
 export function useBackupTask() {
-  const { clock, screen } = useServices().platform;
+  const { platform, events } = useServices();
+  const { clock, screen } = platform;
   const [progress, setProgress] = useState<BackupProgress | null>(null);
 
   function reportProgress(phase: BackupPhase, fraction: number) {
@@ -40,16 +41,16 @@ export function useBackupTask() {
     }
 
     setProgress({ title, phase: firstPhase, percent: 0, isCancelled: false, cancelTask });
+    // The system may suspend the app once the screen locks.
+    screen.setKeepAwake(true).catch(events.backgroundTaskFailed.emit);
     try {
-      // The system may suspend the app once the screen locks.
-      await screen.setKeepAwake(true);
       return await startTask({
         checkpoint: createCheckpoint(clock, controller.signal),
         onProgress: reportProgress,
       });
     } finally {
       setProgress(null);
-      await screen.setKeepAwake(false);
+      screen.setKeepAwake(false).catch(events.backgroundTaskFailed.emit);
     }
   }
 

@@ -23,7 +23,10 @@ export async function saveBackup(
       context,
       { fileName, mimeType: 'application/zip', destination },
       (sink) => writeBackup(context, sink, includesBooks, task),
-      async (source) => verifyBackup(await BackupReader.open(source, task.checkpoint), task),
+      async (source) => {
+        await verifyBackup(await BackupReader.open(source, task.checkpoint), task);
+        task.onProgress?.('export', 1);
+      },
     );
   } catch (error) {
     throw toBackupError(error);

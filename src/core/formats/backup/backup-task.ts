@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../../async/checkpoint';
 
-export type BackupPhase = 'records' | 'files' | 'verification';
+export type BackupPhase = 'records' | 'files' | 'verification' | 'export';
 
 /** Options of a backup or a restore. `onProgress` receives the completed fraction of the current phase. */
 export interface BackupTask {
