@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createPageEntries, createTallWebtoon } from '../fixtures/comics';
 import { createZip } from '../fixtures/zip';
-import { dragTouches, getBookCard, pressBarButton } from './support/app';
+import { dragTouches, getBookCard, pressBarButton, swipeScreen } from './support/app';
 import {
   doubleTap,
   expectBounds,
@@ -11,6 +11,7 @@ import {
   launchWithComic,
   openComic,
   pinchOut,
+  setReadingMode,
 } from './support/comics';
 import { expect, test } from './support/test';
 
@@ -84,4 +85,14 @@ test('a zoomed webtoon scrolls on to its end', async ({ page }) => {
     expect(await getPageLabel(page).textContent()).toBe('2/2');
   }).toPass({ intervals: [0], timeout: 30_000 });
   await expectBounds(getComicPage(page), { width: 780 });
+});
+
+test('in Paged mode a strip keeps its position, and a swipe turns to the next', async ({ page }) => {
+  await launchWithComic(page, createZip(createPageEntries(2, { width: 39, height: 400 })));
+  await page.keyboard.press('ArrowRight');
+  await expectFirstTileTop(page, -SCROLL_STEP);
+  await setReadingMode(page, 'Paged');
+  await expectFirstTileTop(page, -SCROLL_STEP);
+  await swipeScreen(page, 'left');
+  await expect(getPageLabel(page)).toHaveText('2/2');
 });

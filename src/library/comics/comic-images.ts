@@ -35,11 +35,10 @@ export class ComicImages {
 
   async getTileUri(tile: PageTile): Promise<string> {
     const key = getTileKey(tile);
-    if (getTileCount(tile.page) === 1) {
-      return this.pendingUris.get(key) ?? this.startUnpacking(tile);
-    }
     const pendingUri = this.pendingUris.get(key);
     if (pendingUri) return pendingUri;
+    if (getTileCount(tile.page) === 1) return this.startUnpacking(tile);
+
     const cachedUri = await this.services.imageCache.findImageUri(tile.page.bookId, getTileFileName(tile));
     // A request for another tile of the page may have started the cutting meanwhile.
     return cachedUri ?? this.pendingUris.get(key) ?? this.startCutting(tile);

@@ -45,9 +45,7 @@ export async function storeCoverThumbnail(
   }
 }
 
-/** Returns the largest 2:3 region: the top of a taller image, or the centre of a wider one. */
-function getCoverRegion(size: Size): Rectangle {
-  const width = Math.min(size.width, Math.ceil(size.height / COVER_HEIGHT_TO_WIDTH));
-  const height = Math.min(size.height, Math.ceil(size.width * COVER_HEIGHT_TO_WIDTH));
-  return { x: Math.floor((size.width - width) / 2), y: 0, width, height };
+/** Returns the whole image, or the top of one that is taller than a cover. */
+function getCoverRegion({ width, height }: Size): Rectangle {
+  return { x: 0, y: 0, width, height: Math.min(height, Math.ceil(width * COVER_HEIGHT_TO_WIDTH)) };
 }
