@@ -24,8 +24,8 @@ export function createPhonePlatform(): { platform: PlatformPorts; PlatformHost: 
   return {
     platform: {
       clock,
-      documents: createPhoneFileStore(Paths.document),
-      cache: createPhoneFileStore(Paths.cache),
+      documents: createPhoneFileStore(Paths.document, clock),
+      cache: createPhoneFileStore(Paths.cache, clock),
       filePicker: createPhoneFilePicker(clock),
       incomingFiles: createPhoneIncomingFiles(),
       fileExporter: createPhoneFileExporter(Paths.cache),

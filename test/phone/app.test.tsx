@@ -1,14 +1,23 @@
 import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Directory, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { createComic, createTallWebtoon } from '../fixtures/comics';
 import { createEpub } from '../fixtures/epub';
+import { createFont } from '../fixtures/fonts';
 import { createPng } from '../fixtures/images';
 import { encodeCp949, generateNovel } from '../fixtures/novels';
+import { resetDatabase } from './native/sqlite';
 import { device, volumeKeysModule } from './native/device';
-import { createIncomingUri, dialogs, USER_DIRECTORY, writeUserFile } from './native/user-files';
+import {
+  createIncomingUri,
+  dialogs,
+  resetUserFiles,
+  selectEmptyDirectory,
+  selectFiles,
+  writeUserFile,
+} from './native/user-files';
 import {
   getPageText,
   launchApp,
@@ -39,7 +48,7 @@ async function turnPageWithVolumeKey() {
   await waitFor(() => expect(getPageText()).not.toBe(previousText));
 }
 
-describe('reading', () => {
+describe('on the phone adapters', () => {
   test('a CP949 book opens as readable Korean', async () => {
     await launchWithOpenNovel();
     expect(getPageText()).toContain(FIRST_SENTENCE);
@@ -79,13 +88,34 @@ describe('reading', () => {
   });
 
   test('an export is saved as UTF-8 where the user chooses', async () => {
-    dialogs.pickedDirectory = new Directory(USER_DIRECTORY, 'exports/');
-    dialogs.pickedDirectory.create();
+    const directory = selectEmptyDirectory();
     fireEvent(await launchWithBook('등대.txt', encodeCp949(NOVEL)), 'longPress');
     await pressControl('Export TXT');
     await pressControl('Save to a folder');
     await screen.findByText(/^Exported/);
-    expect(dialogs.pickedDirectory.list().map((file) => file.textSync())).toEqual([NOVEL]);
+    expect(directory.list().map((file) => file.textSync())).toEqual([NOVEL]);
+  });
+
+  test('a saved backup restores its book on a new phone', async () => {
+    const directory = selectEmptyDirectory();
+    await launchWithBook('등대.txt', NOVEL);
+    await pressControl('Settings');
+    await pressControl(/^Save .*backup/);
+    await pressControl('Save to a folder');
+    await screen.findByText(/saved$/);
+    const backupBytes = directory.list()[0].bytesSync();
+
+    screen.unmount();
+    resetUserFiles();
+    resetDatabase();
+    launchApp();
+    await pressControl('Settings');
+    selectFiles({ 'backup.zip': backupBytes });
+    await pressControl(/^Restore/);
+    await screen.findByText(/restored$/);
+    await pressControl('Back');
+    fireEvent.press(await screen.findByTestId('book-card'));
+    await waitFor(() => expect(getPageText()).toContain(FIRST_SENTENCE));
   });
 
   testOn('ios', 'launching excludes the library from iCloud backup', async () => {
@@ -119,6 +149,15 @@ describe('uses nothing that only the web accepts', () => {
     await screen.findByRole('radio', { name: option, checked: true });
     await pressControl('Close');
     await screen.findByTestId('reader-page');
+    expect(findWebOnlyUsage()).toEqual([]);
+  });
+
+  test('settings with an imported font', async () => {
+    launchApp();
+    await pressControl('Settings');
+    selectFiles({ 'font.ttf': createFont() });
+    await pressControl('Load font');
+    await screen.findByRole('button', { name: /^Delete/ });
     expect(findWebOnlyUsage()).toEqual([]);
   });
 

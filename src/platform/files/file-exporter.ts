@@ -8,7 +8,7 @@ import { createId } from '../../core/ids';
 import type { ExportRequest, FileExporter } from '../../core/ports/file-exchange';
 import { translateWriteErrors } from './file-errors';
 import { showDirectoryPicker } from './file-picker';
-import { assertFileExists, deleteLocalFile, moveLocalFile } from './local-files';
+import { assertFileExists, deleteLocalFile, getChildUri, moveLocalFile } from './local-files';
 
 export function createPhoneFileExporter(cacheRoot: Directory): FileExporter {
   const saveFile = Platform.OS === 'ios' ? saveToDirectory : saveAsDocument;
@@ -75,7 +75,6 @@ function findUnusedFile(directory: Directory, fileName: string): File {
   return file;
 }
 
-/** `new File(directory, name)` leaves "[" and "]" unescaped, which Android rejects as a URI. */
 function getChildFile(directory: Directory, fileName: string): File {
-  return new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
+  return new File(getChildUri(directory.uri, fileName));
 }

@@ -1,10 +1,19 @@
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
+import { createCheckpoint, type Checkpoint } from '../../core/async/checkpoint';
+import type { Clock } from '../../core/ports/clock';
 import type { DirectoryEntry, FileStore, FileWriter } from '../../core/ports/files';
 import { translateReadErrors, translateWriteErrors } from './file-errors';
-import { assertFileExists, deleteLocalFile, moveLocalFile, openLocalSource } from './local-files';
+import {
+  assertFileExists,
+  deleteLocalFile,
+  getChildUri,
+  moveLocalFile,
+  openLocalSource,
+} from './local-files';
 
-export function createPhoneFileStore(root: Directory): FileStore {
+export function createPhoneFileStore(root: Directory, clock: Clock): FileStore {
   const getFile = (path: string) => new File(root, path);
   return {
     openSource: (path) => openLocalSource(getFile(path)),
@@ -17,7 +26,8 @@ export function createPhoneFileStore(root: Directory): FileStore {
       else await deleteLocalFile(getFile(path));
     },
     hasFile: async (path) => getFile(path).exists,
-    listDirectory: (path) => translateReadErrors(() => listEntries(new Directory(root, path))),
+    listDirectory: (path) =>
+      translateReadErrors(() => listEntries(new Directory(root, path), createCheckpoint(clock))),
     async getFileUri(path) {
       const file = getFile(path);
       assertFileExists(file);
@@ -35,10 +45,16 @@ function createFileWriter(file: File): FileWriter {
   };
 }
 
-function listEntries(directory: Directory): DirectoryEntry[] {
+/** `Directory.list` is synchronous and parses a URL for each child, which would block the UI in a large library. */
+async function listEntries(directory: Directory, checkpoint: Checkpoint): Promise<DirectoryEntry[]> {
   if (!directory.exists) return [];
-  return directory.list().map((child) => {
-    const isDirectory = child instanceof Directory;
-    return { name: child.name, isDirectory, size: isDirectory ? 0 : child.size };
-  });
+  const { uri } = directory;
+  const entries: DirectoryEntry[] = [];
+  for (const name of await readDirectoryAsync(uri)) {
+    const { exists, isDirectory } = Paths.info(getChildUri(uri, name));
+    if (isDirectory) entries.push({ name, isDirectory, size: 0 });
+    else if (exists) entries.push({ name, isDirectory: false, size: new File(getChildUri(uri, name)).size });
+    await checkpoint();
+  }
+  return entries;
 }

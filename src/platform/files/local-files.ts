@@ -4,6 +4,12 @@ import { AppError } from '../../core/errors';
 import type { ExternalFile, FileSource } from '../../core/ports/files';
 import { translateReadErrors, translateWriteErrors } from './file-errors';
 
+/** `new File(directory, name)` leaves "[" and "]" unescaped, which Android rejects as a URI. */
+export function getChildUri(directoryUri: string, name: string): string {
+  const separator = directoryUri.endsWith('/') ? '' : '/';
+  return directoryUri + separator + encodeURIComponent(name);
+}
+
 export function assertFileExists(file: File): void {
   if (!file.exists) throw new AppError('file-missing', `no file at uri "${file.uri}"`);
 }

@@ -5,6 +5,7 @@ import { createEmitter } from '../../../src/core/async/emitter';
 import { registerNativeModule } from './module-registry';
 
 export const SYSTEM_BRIGHTNESS = 0.6;
+const FONT_SIGNATURES = ['OTTO', '\0\x01\0\0'];
 const ANDROID_API_LEVEL = 35;
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
@@ -65,7 +66,8 @@ registerNativeModule('ExpoAsset', { downloadAsync: async (fileUri: string) => fi
 registerNativeModule('ExpoFontLoader', {
   getLoadedFonts: () => [],
   async loadAsync(family: string, uri: string) {
-    if (!new File(uri).textSync().startsWith('OTTO')) throw new Error(`Could not create font '${family}'`);
+    const signature = Buffer.from(new File(uri).bytesSync()).toString('latin1', 0, 4);
+    if (!FONT_SIGNATURES.includes(signature)) throw new Error(`Could not create font '${family}'`);
   },
 });
 

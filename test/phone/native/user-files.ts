@@ -1,5 +1,7 @@
 // The files outside the app's stores, and the system dialogs that give access to them.
+import { jest } from '@jest/globals';
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Linking, Platform } from 'react-native';
 
 import { createEmitter } from '../../../src/core/async/emitter';
@@ -53,6 +55,14 @@ export function selectFiles(files: Record<string, FileContent>): void {
   dialogs.pickedFiles = Object.entries(files).map(([name, content]) => writeUserFile(name, content));
 }
 
+/** Sets the answer to the next directory picker or save dialog. */
+export function selectEmptyDirectory(): Directory {
+  const directory = new Directory(USER_DIRECTORY, 'exports/');
+  directory.create();
+  dialogs.pickedDirectory = directory;
+  return directory;
+}
+
 /** Returns the URI that the app receives when the user opens `file` with it. */
 export function createIncomingUri(file: File): string {
   return grantAccess(file, new Directory(Paths.document, 'Inbox/'));
@@ -74,6 +84,10 @@ function toContentUri(entry: File | Directory): string {
 function getDocumentIndex(contentUri: string): number {
   return parseInt(contentUri.slice(CONTENT_URI_PREFIX.length), 10);
 }
+
+jest
+  .mocked(readDirectoryAsync)
+  .mockImplementation(async (uri) => new Directory(uri).list().map((child) => child.name));
 
 Linking.getInitialURL = async () => dialogs.launchUri;
 Linking.addEventListener = (_type, listener) => ({ remove: dialogs.urlOpened.subscribe(listener) });

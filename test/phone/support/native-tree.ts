@@ -8,13 +8,16 @@ const { default: NATIVE_STYLES } = jest.requireActual(
 /** Part of `ParagraphTextStyle`, where native text ignores it on purpose. */
 const IGNORED_STYLES = ['wordBreak'];
 
-/** Lists what react-native-web accepts in the mounted tree, but Fabric drops or throws on. */
+/** Lists what react-native-web accepts in the mounted tree, but does not work on Fabric. */
 export function findWebOnlyUsage(): string[] {
   const hostNodes = screen.UNSAFE_root.findAll((node) => typeof node.type === 'string');
   return hostNodes.flatMap((node) =>
-    [...findUnknownStyles(node), ...findTextOutsideText(node), ...findFractionalValues(node)].map(
-      (problem) => `${node.type}: ${problem}`,
-    ),
+    [
+      ...findUnknownStyles(node),
+      ...findTextOutsideText(node),
+      ...findFractionalValues(node),
+      ...findBlockedScrollViews(node),
+    ].map((problem) => `${node.type}: ${problem}`),
   );
 }
 
@@ -33,4 +36,11 @@ function findFractionalValues({ props }): string[] {
   return ['aria-valuemin', 'aria-valuemax', 'aria-valuenow']
     .filter((name) => !Number.isInteger(props[name] ?? 0))
     .map((name) => `${name} ${props[name]} is not an integer`);
+}
+
+/** A native scroll view cannot be dragged while one of its ancestors is the touch responder. */
+function findBlockedScrollViews(node): string[] {
+  const isPressable = node.props.onClick !== undefined && node.props.onStartShouldSetResponder?.();
+  if (!isPressable) return [];
+  return node.findAllByType('RCTScrollView').map(() => 'a scroll view inside a Pressable');
 }
