@@ -64,6 +64,11 @@ async function returnToLibrary(page: Page, title: string): Promise<void> {
   await expect(getBookCard(page).first()).toContainText(title);
 }
 
+async function openComicByTitle(page: Page, title: string): Promise<void> {
+  await getBookCard(page, title).click();
+  await expect(getComicPage(page).getByRole('img').first()).toBeVisible();
+}
+
 async function editAndBookmarkPage(page: Page, insertedText: string): Promise<void> {
   await pressBarButton(page, 'Edit');
   const field = page.getByRole('textbox');
@@ -91,8 +96,7 @@ test('a backup restored into an empty app has every book, position, edit, bookma
   await openTextBook(page, 'The Lighthouse');
   await turnPage(page);
   await returnToLibrary(page, 'The Lighthouse');
-  await getBookCard(page, 'Lantern').click();
-  await expect(getPageLabel(page)).toHaveText('1/4');
+  await openComicByTitle(page, 'Lantern');
   await page.keyboard.press('ArrowRight');
   await expect(getPageLabel(page)).toHaveText('2/4');
   await openSettingsFromReader(page);
@@ -114,9 +118,8 @@ test('a backup restored into an empty app has every book, position, edit, bookma
   await openTextBook(page, 'The Lighthouse');
   await expect(getReaderPage(page)).toHaveText('The fog lifted at last.');
   await returnToLibrary(page, 'The Lighthouse');
-  await getBookCard(page, 'Lantern').click();
+  await openComicByTitle(page, 'Lantern');
   await expect(getPageLabel(page)).toHaveText('2/4');
-  await expect(getComicPage(page).getByRole('img').first()).toBeVisible();
 });
 
 test('a damaged backup is refused with the reason', async ({ page }) => {
