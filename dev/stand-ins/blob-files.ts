@@ -1,17 +1,22 @@
-import { toAppError } from '../../src/core/errors';
+import { AppError, toAppError } from '../../src/core/errors';
 import type { ExternalFile, FileSource } from '../../src/core/ports/files';
 
 export function createBlobSource(blob: Blob): FileSource {
+  let isClosed = false;
   return {
     size: blob.size,
     async readBytes(offset, length) {
+      // A phone's file handle cannot be read after it is closed.
+      if (isClosed) throw new AppError('file-unreadable', `read at offset ${offset} after close`);
       try {
         return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
       } catch (error) {
         throw toAppError(error, 'file-unreadable');
       }
     },
-    close() {},
+    close() {
+      isClosed = true;
+    },
   };
 }
 

@@ -1,9 +1,22 @@
 import { AppError } from '../../src/core/errors';
-import { createMemorySource } from '../../src/core/files/byte-sources';
-import type { DirectoryEntry, ExternalFile, FileStore } from '../../src/core/ports/files';
+import type { DirectoryEntry, ExternalFile, FileSource, FileStore } from '../../src/core/ports/files';
 
 export interface MemoryFileStore extends FileStore {
   readonly files: Map<string, Uint8Array>;
+}
+
+function openMemorySource(bytes: Uint8Array): FileSource {
+  let isClosed = false;
+  return {
+    size: bytes.length,
+    async readBytes(offset, length) {
+      if (isClosed) throw new AppError('file-unreadable', `read at offset ${offset} after close`);
+      return bytes.subarray(offset, offset + length);
+    },
+    close() {
+      isClosed = true;
+    },
+  };
 }
 
 export function createMemoryFile(
@@ -16,7 +29,7 @@ export function createMemoryFile(
     name,
     directoryNames,
     temporaryUri: null,
-    openSource: async () => ({ ...createMemorySource(bytes), close() {} }),
+    openSource: async () => openMemorySource(bytes),
     async release() {},
   };
 }

@@ -18,7 +18,7 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps) 
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       {icon && <Icon glyph={icon} color="muted" size={36} />}
-      <AppText role="heading" variant="title" style={styles.text}>
+      <AppText role="heading" aria-level={1} variant="title" style={styles.text}>
         {title}
       </AppText>
       {message !== undefined && (

@@ -21,7 +21,7 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label={strings.back} onPress={onBack} />
       {title !== undefined && (
-        <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <AppText role="heading" aria-level={1} variant="title" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
       )}
