@@ -1,7 +1,6 @@
-import { and, asc, between, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, exists, gte, isNotNull, lte, max, sql } from 'drizzle-orm';
 
 import type { ChapterEntry, ChapterScanStep, SourceSection } from '../../core/text/text-source';
-import { splitIntoBatches } from '../batches';
 import type { Orm } from '../database';
 import { chapters, chapterScans, type Chapter, type ChapterScan } from '../schema/chapters';
 
@@ -31,8 +30,18 @@ export async function insertChapters(
   entries: readonly ChapterEntry[],
   firstIndex = 0,
 ): Promise<void> {
-  const rows = entries.map((entry, index) => ({ ...entry, bookId, index: firstIndex + index }));
-  for (const batch of splitIntoBatches(rows)) await orm.insert(chapters).values(batch);
+  // One statement with one parameter, because page loads wait for the transaction.
+  const rows = entries.map(({ title, startOffset, progress, depth, number }) => [
+    title,
+    startOffset,
+    progress,
+    depth,
+    number,
+  ]);
+  await orm.run(sql`
+    insert into ${chapters} (book_id, "index", title, start_offset, progress, depth, number)
+    select ${bookId}, ${firstIndex} + key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+    from json_each(${JSON.stringify(rows)})`);
 }
 
 /** Call it in a transaction. */
@@ -92,17 +101,30 @@ export function getChapterTitle(chapter: Pick<Chapter, 'title' | 'editedTitle'>)
   return chapter.editedTitle ?? chapter.title;
 }
 
-function findLastChapterUpTo(
+/** During a scan, the last stored chapter has no known end, so no position is said to be in it. */
+async function findLastChapterUpTo(
   orm: Orm,
   bookId: string,
   column: typeof chapters.startOffset | typeof chapters.progress,
   maxValue: number,
 ): Promise<Chapter | undefined> {
-  return orm
-    .select()
+  const lastIndex = orm
+    .select({ index: max(chapters.index) })
+    .from(chapters)
+    .where(eq(chapters.bookId, bookId));
+  const runningScan = orm
+    .select({ bookId: chapterScans.bookId })
+    .from(chapterScans)
+    .where(and(eq(chapterScans.bookId, bookId), isNotNull(chapterScans.resumeState)));
+  const row = await orm
+    .select({
+      chapter: chapters,
+      isOpenEnded: sql`${exists(runningScan)} and ${eq(chapters.index, lastIndex)}`,
+    })
     .from(chapters)
     .where(and(eq(chapters.bookId, bookId), lte(column, maxValue)))
     .orderBy(desc(column), desc(chapters.id))
     .limit(1)
     .get();
+  return row?.isOpenEnded ? undefined : row?.chapter;
 }

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createSearchKey } from '../../core/natural-order';
@@ -29,7 +29,7 @@ interface ContentsListProps<Entry extends NumberedEntry> {
 export function ContentsList<Entry extends NumberedEntry>(props: ContentsListProps<Entry>) {
   const { entries, currentIndex, getPositionLabel, onSelect } = props;
   const strings = useStrings(contentsStrings);
-  const listRef = useRef<FlashListRef<Entry>>(null);
+  const [noticePressCount, setNoticePressCount] = useState(0);
   const [filterText, setFilterText] = useState('');
   const filterKey = useDeferredValue(createFilterKey(filterText));
   const isFiltered = filterKey !== '';
@@ -47,6 +47,10 @@ export function ContentsList<Entry extends NumberedEntry>(props: ContentsListPro
     () => new Map(issues.map((issue) => [entries[issue.entryIndex], issue])),
     [entries, issues],
   );
+
+  // Each press on the notice shows the next issue.
+  const shownIssue = noticePressCount > 0 ? issues[(noticePressCount - 1) % issues.length] : undefined;
+  const targetIndex = shownIssue?.entryIndex ?? currentIndex;
 
   function renderEntry({ item: entry }: { item: Entry }) {
     const issue = issueByEntry.get(entry);
@@ -74,21 +78,17 @@ export function ContentsList<Entry extends NumberedEntry>(props: ContentsListPro
         />
       </View>
       {issues.length > 0 && !isFiltered && (
-        <NumberingNotice
-          issues={issues}
-          onShowEntry={(index) => listRef.current?.scrollToIndex({ index: getTopRowIndex(index) })}
-        />
+        <NumberingNotice issues={issues} onPress={() => setNoticePressCount(noticePressCount + 1)} />
       )}
       {visibleEntries.length === 0 ? (
         <EmptyState title={strings.noFilterMatches} message={strings.noFilterMatchesHint} />
       ) : (
         <FlashList
-          // A new list for each filter starts at its first match, and at the current entry once it is cleared.
-          key={filterKey}
-          ref={listRef}
+          // A new list reaches a distant row in one render, where `scrollToIndex` takes several.
+          key={`${filterKey} ${noticePressCount} ${currentIndex}`}
           data={visibleEntries}
           renderItem={renderEntry}
-          initialScrollIndex={isFiltered ? 0 : getTopRowIndex(currentIndex)}
+          initialScrollIndex={isFiltered ? 0 : Math.max(targetIndex - CONTEXT_ROW_COUNT, 0)}
           keyboardShouldPersistTaps="handled"
         />
       )}
@@ -99,10 +99,6 @@ export function ContentsList<Entry extends NumberedEntry>(props: ContentsListPro
 /** Ignores spaces, so that "제3장" finds "제 3 장". */
 function createFilterKey(text: string): string {
   return createSearchKey(text).replaceAll(' ', '');
-}
-
-function getTopRowIndex(entryIndex: number): number {
-  return Math.max(entryIndex - CONTEXT_ROW_COUNT, 0);
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { NumberingIssue } from '../../core/text/chapters/numbering-issues';
@@ -15,14 +14,13 @@ const LISTED_ISSUE_COUNT = 3;
 
 interface NumberingNoticeProps {
   issues: readonly NumberingIssue[];
-  onShowEntry: (entryIndex: number) => void;
+  onPress: () => void;
 }
 
-/** Sums up the missing and repeated numbers. Each press shows the next one. */
-export function NumberingNotice({ issues, onShowEntry }: NumberingNoticeProps) {
+/** Sums up the missing and repeated numbers. */
+export function NumberingNotice({ issues, onPress }: NumberingNoticeProps) {
   const theme = useTheme();
   const strings = useStrings(contentsStrings);
-  const pressCount = useRef(0);
 
   const summary = (['missing', 'repeated'] as const)
     .flatMap((kind) => {
@@ -32,20 +30,14 @@ export function NumberingNotice({ issues, onShowEntry }: NumberingNoticeProps) {
       const numbers = unlistedCount > 0 ? strings.andMore(listedRanges, unlistedCount) : listedRanges;
       return ranges.length > 0 ? strings.numberingIssues[kind](numbers) : [];
     })
-    .join(' · ');
-
-  function showNextIssue() {
-    const issue = issues[pressCount.current % issues.length];
-    pressCount.current += 1;
-    if (issue) onShowEntry(issue.entryIndex);
-  }
+    .join('\n');
 
   return (
     <Pressable
       role="button"
       aria-label={summary}
       accessibilityHint={strings.showNextIssue}
-      onPress={showNextIssue}
+      onPress={() => onPress()}
       style={({ pressed }) => [
         styles.notice,
         { borderColor: theme.border },

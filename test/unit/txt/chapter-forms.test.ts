@@ -35,14 +35,7 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
       '%장 물결',
       '%회',
     ],
-    ...[
-      '[%화] 폭풍',
-      '< 제 % 장 파도 >',
-      '=========================== %화 ===========================',
-      '■ %화',
-      '【%화】',
-      '## %화',
-    ],
+    ...['[%화] 폭풍', '< 제 % 장 파도 >', '=== %화 ===', '■ %화', '【%화】', '## %화'],
     ...[
       '바다의 등대지기 %화',
       '바다의 등대지기-%화',
@@ -61,6 +54,7 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
       '등대지기 - 00%',
       '第%章 風浪',
       '1부 %화',
+      '0000% 1장. 폭풍',
     ],
   ])('lists headings such as "%s"', async (template) => {
     const titles = createSeries(template);
@@ -73,6 +67,7 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
       'side stories',
       ['1화', '2화', '외전 1화', '등대지기 외전 2화', '외전 - 선장의 하루', '등대지기 외전', '번외편'],
     ],
+    ['a last episode whose title is 끝', ['1화', '2화', '3화. 끝']],
     ['spelled numbers', ['제일장 입문', '제이장 출도', '제십일장 귀환']],
     [
       'titles that each span episodes',
@@ -104,6 +99,10 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
     ...[
       '프롤로그는 이제 끝났다.',
       '서장!',
+      '[제사장]',
+      '서문 경비대장',
+      '10회',
+      '3장!',
       '서장 김철수가 들어왔다.',
       '1화 끝',
       '< 등대지기 1화 > 끝',
@@ -145,6 +144,11 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
       `%. ${'등대의 불은 해가 지기 전에 켠다. '.repeat(3)}\n${'어기면 벌을 받는다. '.repeat(6)}`,
     ).join('\n\n');
     expect(await listTitles(createBook(['', '', rules, '', '']), encoding)).toEqual([]);
+  });
+
+  test('leaves long rules out of titles', async () => {
+    const text = createBook(createSeries(`${'='.repeat(30)}  %화  폭풍 ${'='.repeat(30)}`));
+    expect(await listTitles(text, encoding)).toEqual(createSeries('%화 폭풍'));
   });
 
   test('finds headings that no blank line sets apart', async () => {

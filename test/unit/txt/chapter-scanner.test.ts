@@ -2,7 +2,13 @@ import { expect, jest, test } from '@jest/globals';
 
 import type { Services } from '../../../src/library/services';
 import { updateBook } from '../../../src/store/queries/books';
-import { deleteChapterScan, findChapterScan, listChapters } from '../../../src/store/queries/chapters';
+import {
+  deleteChapterScan,
+  findChapterAtOffset,
+  findChapterScan,
+  listChapters,
+  saveChapterScanStep,
+} from '../../../src/store/queries/chapters';
 import { encodeCp949, generateNovel } from '../../fixtures/novels';
 import { importBook } from '../../support/import-book';
 import { createTestServices } from '../../support/test-services';
@@ -84,4 +90,26 @@ test('a failed scan is reported, and succeeds when it is started again', async (
   expect(await reportedError).toBe(error);
   await services.chapterScanner.completeScan(bookId);
   expect(await listChapters(services.database.orm, bookId)).toHaveLength(3);
+});
+
+test('text that the scan has not reached has no chapter yet', async () => {
+  const services = await createTestServices();
+  const { orm } = services.database;
+  const bookId = await importUnscannedBook(services);
+  const chapters = [1, 2].map((number) => ({
+    title: `${number}화`,
+    startOffset: number * 100,
+    progress: 0,
+    depth: 0,
+    number,
+  }));
+  await saveChapterScanStep(orm, bookId, {
+    chapters,
+    firstChapterIndex: 0,
+    scannedSectionCount: 1,
+    resumeState: '{}',
+  });
+
+  expect(await findChapterAtOffset(orm, bookId, 150)).toMatchObject({ title: '1화' });
+  expect(await findChapterAtOffset(orm, bookId, 900_000)).toBeUndefined();
 });

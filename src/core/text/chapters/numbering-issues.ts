@@ -76,5 +76,5 @@ function findSeriesIssues(series: readonly SeriesItem[]): NumberingIssue[] {
 
 /** The parts of one episode, such as "12화 (상)" and "12화 (하)", share its number. */
 function getPartMarker(title: string): string | undefined {
-  return /[([]\s*(\d{1,2}|[상중하上中下])\s*[)\]]$/.exec(title)?.[1];
+  return /(\d+|[①-⑳]|[ ([][상중하上中下])[\s)\]>]*$/.exec(title)?.[1];
 }

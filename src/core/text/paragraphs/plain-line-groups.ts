@@ -37,9 +37,13 @@ export function groupPlainLines(
       group.end = line.end;
     } else {
       const isChapterStart = chapterLines.has(line);
+      const format = getLineFormat(line, isChapterStart);
+      const isBetweenBodyLines = format === BODY_FORMAT && (group?.format ?? BODY_FORMAT) === BODY_FORMAT;
       const continuationBreak = joinLines ? 'none' : 'line';
-      const breakBefore = isContinuation[index] ? continuationBreak : getParagraphBreak(line, profile);
-      group = createLineGroup(line, getLineFormat(line, isChapterStart), breakBefore, isChapterStart);
+      const breakBefore = isContinuation[index]
+        ? continuationBreak
+        : getParagraphBreak(line, profile, isBetweenBodyLines);
+      group = createLineGroup(line, format, breakBefore, isChapterStart);
       groups.push(group);
     }
     previousLine = line;
@@ -72,7 +76,11 @@ function getLineFormat({ text }: SourceLine, isChapterStart: boolean): BlockForm
   return isDivider(text) ? DIVIDER_FORMAT : BODY_FORMAT;
 }
 
-function getParagraphBreak({ blankLinesBefore }: SourceLine, { paragraphGap }: JoinProfile): ParagraphBreak {
+function getParagraphBreak(
+  { blankLinesBefore }: SourceLine,
+  { paragraphGap }: JoinProfile,
+  isBetweenBodyLines: boolean,
+): ParagraphBreak {
   if (blankLinesBefore > paragraphGap) return 'scene';
-  return blankLinesBefore === 0 && paragraphGap > 0 ? 'line' : 'paragraph';
+  return isBetweenBodyLines && blankLinesBefore === 0 && paragraphGap > 0 ? 'line' : 'paragraph';
 }

@@ -5,7 +5,6 @@ import { addBookmark, removeBookmarks } from '../../../library/bookmarks/bookmar
 import { resolveStoredPosition } from '../../../library/reading/book-document';
 import { useServices } from '../../../library/services-context';
 import { listBookmarks } from '../../../store/queries/bookmarks';
-import type { Bookmark } from '../../../store/schema/bookmarks';
 import { BookmarkList } from '../../../ui/contents/bookmark-list';
 import { LoadState } from '../../../ui/contents/load-state';
 import { useAsyncValue } from '../../../ui/hooks/use-async-value';

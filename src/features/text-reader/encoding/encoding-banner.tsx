@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { isMisdecodedText } from '../../../core/formats/txt/decoding';
 import { AppText } from '../../../ui/controls/app-text';
 import { Button } from '../../../ui/controls/button';
+import { Icon } from '../../../ui/controls/icon';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { useAsyncValue } from '../../../ui/hooks/use-async-value';
 import { FloatingPill } from '../../../ui/reader/floating-pill';
@@ -42,16 +44,21 @@ function DismissibleBanner({ onOpenPicker }: EncodingBannerProps) {
   if (!isMisdecoded || isDismissed) return null;
   return (
     <FloatingPill style={styles.banner}>
-      <View role="alert" style={styles.content}>
-        <AppText variant="label">{strings.bannerMessage}</AppText>
-        <Button label={strings.chooseEncoding} onPress={onOpenPicker} />
+      <View style={styles.header}>
+        <Icon glyph={TriangleAlert} color="danger" size={18} />
+        <AppText role="alert" variant="label" style={styles.message}>
+          {strings.bannerMessage}
+        </AppText>
+        <IconButton icon={X} color="muted" label={common.dismiss} onPress={() => setIsDismissed(true)} />
       </View>
-      <IconButton icon={X} color="muted" label={common.dismiss} onPress={() => setIsDismissed(true)} />
+      <Button label={strings.chooseEncoding} onPress={onOpenPicker} style={styles.button} />
     </FloatingPill>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'flex-start', paddingHorizontal: 0, borderRadius: RADIUS.sheet },
-  content: { flexShrink: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+  banner: { width: 340, flexDirection: 'column', alignItems: 'stretch', borderRadius: RADIUS.sheet },
+  header: { paddingLeft: SPACING.md, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  message: { flex: 1 },
+  button: { marginHorizontal: SPACING.sm, marginBottom: SPACING.md },
 });

@@ -3,6 +3,7 @@ import {
   isDivider,
   startsWithLowerCase,
 } from '../../../text/joining/line-features';
+import { toChapterTitle } from '../../../text/chapters/chapter-title';
 import type { SourceSection } from '../../../text/text-source';
 import type { HeadingCandidate } from './heading';
 import { parseHeadingForm } from './heading-forms';
@@ -26,7 +27,7 @@ export function createCandidate(line: ScannedLine, section: SectionExtent): Head
   return {
     ...form,
     strength: isWrapped ? 'weak' : form.strength,
-    title: line.text.replace(/\s{2,}|\t/g, ' '),
+    title: toChapterTitle(line.text),
     offset,
     nextTextOffset: offset + line.text.length + whiteSpaceLength,
     progress: section.startProgress + context.sectionFraction * (section.endProgress - section.startProgress),

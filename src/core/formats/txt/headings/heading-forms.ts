@@ -1,4 +1,5 @@
-import { ARC_STYLE, type HeadingForm, type HeadingLevel } from './heading';
+import type { HeadingForm, HeadingLevel } from './heading';
+import { parseNumberForm } from './number-forms';
 import { ARABIC_NUMERAL, CJK_NUMERAL, parseNumeral, ROMAN_NUMERAL, SPELLED_NUMERAL } from './numerals';
 
 const MAX_STRONG_LENGTH = 40;
@@ -12,12 +13,13 @@ const ANNOTATION_PATTERN = /［＃[^］]*］/g;
 const PROSE_END_PATTERN = /[\p{L}\d][.!?,。、]+["”'’」』]?$|["”,]$/u;
 const SEPARATOR_START_PATTERN = /^\s*(?:$|[^\s\p{L}\d,])/u;
 const END_MARKER_PATTERN = /(?:^[^\p{L}\d]*|[>\])] ?)(?:끝|마침|계속|end)\.?$/iu;
-/** Dialogue, or a book title such as "Title 1-200화". */
-const QUOTE_OR_RANGE_PREFIX_PATTERN = /^["“'‘]|\d ?[-~] ?$/;
+/** Marks dialogue, the range in "Title 1-200화", or a line with its own number, as in "007 제1장". */
+const NON_TITLE_PREFIX_PATTERN = /^(?:["“'‘]|# ?\d|0\d+ |\d+\. )|\d ?[-~] ?$/;
+const PART_END_PATTERN = /(?:[완完]결?|끝|마침)\.?$/;
 const SIDE_STORY_PATTERN = /(?:외전|번외편?|특별편|후일담|에필로그|프롤로그|番外)[^\p{L}]*$/u;
 
 const UNIT_PATTERN = new RegExp(
-  `(?:([제第]) ?(${ARABIC_NUMERAL}|${CJK_NUMERAL})|(\\d{1,5}-\\d|${ARABIC_NUMERAL})) ?` +
+  `(?:[제第] ?(${ARABIC_NUMERAL}|${CJK_NUMERAL})|(\\d{1,5}-\\d|${ARABIC_NUMERAL})) ?` +
     '([화장편부권회막절](?![가-힣])|[話话章回卷巻部篇幕节節])',
   'g',
 );
@@ -34,24 +36,9 @@ const OPENING_NAMES =
 const CLOSING_NAMES =
   '(?:first |second )?epilogue|epilog|afterword|side story|bonus chapter|extra chapter|эпилог|에필로그|종장|외전|번외편|번외|특별편|후일담|(?:완결 )?후기|終章|终章|尾声|番外篇?|エピローグ';
 const NAMED_PATTERN = new RegExp(`^(?:(${OPENING_NAMES})|(${CLOSING_NAMES}))(?!\\p{L})(.*)`, 'iu');
+/** These are also common nouns: 서문 is a preface and a west gate. */
+const AMBIGUOUS_NAME_PATTERN = /^(?:서문|서막|막간|후기)$/;
 const TITLED_NAME_PATTERN = /^[^"“'‘]{1,24}[ [(<-](?:(프롤로그)|(에필로그|외전))((?:\s*[^\s\p{L}].*)?)$/u;
-
-const HASH_PATTERN = new RegExp(`^# ?(${ARABIC_NUMERAL})(?![가-힣])`);
-const BARE_NUMBER_PATTERN = new RegExp(
-  `^(${ARABIC_NUMERAL}|${ROMAN_NUMERAL}|${SPELLED_NUMERAL}|(?![가-힣])${CJK_NUMERAL})\\.?$`,
-  'i',
-);
-const NUMBERED_TITLE_PATTERN = new RegExp(
-  `^(?:(${ARABIC_NUMERAL})[ .:)\\]_-]|(${ROMAN_NUMERAL}|(?![가-힣])${CJK_NUMERAL})[.:、])`,
-);
-const ARC_PATTERN = /^.*[^\d\s] ?\((\d{1,2})$/;
-const WORD_NUMBER_PATTERN = new RegExp(
-  `^(\\p{L}+)\\.? (${ARABIC_NUMERAL}|${ROMAN_NUMERAL}|${SPELLED_NUMERAL}) ?(?:$|[.:—–-])`,
-  'iu',
-);
-const TITLE_NUMBER_PATTERN = /^([^\d:"“]*\p{L}[!?]?)[ #_[-]+(\d{1,4})$/u;
-/** These words come before rising numbers in the text of many books. */
-const COUNTER_WORD_PATTERN = /(?:^| )(?:레벨|lv|level|page|fig|figure|table|note|footnote|illustration)$/;
 
 /** Returns null unless the trimmed `line` has the form of a heading. */
 export function parseHeadingForm(line: string): HeadingForm | null {
@@ -89,37 +76,35 @@ function parseKeywordForm(text: string): HeadingForm | null {
 function parseUnitForm(text: string): HeadingForm | null {
   const matches = [...text.matchAll(UNIT_PATTERN)];
   // "1부 3화" is an episode.
-  const match = matches.find((other) => getKeywordLevel(other[4] ?? '') !== 'part') ?? matches[0];
+  const match = matches.find((other) => getKeywordLevel(other[3] ?? '') !== 'part') ?? matches[0];
   if (!match) return null;
-  const [matchedText, ordinalPrefix, prefixedNumeral, plainNumeral = '', unit = ''] = match;
+  const [matchedText, prefixedNumeral, plainNumeral = '', unit = ''] = match;
   const prefix = text.slice(0, matches[0]?.index);
   const rest = text.slice(match.index + matchedText.length);
   const level = getKeywordLevel(unit);
-  if (
-    QUOTE_OR_RANGE_PREFIX_PATTERN.test(prefix) ||
-    END_MARKER_PATTERN.test(rest) ||
-    (level === 'part' && /[완完]결?$/.test(rest))
-  )
-    return null;
+  if (NON_TITLE_PREFIX_PATTERN.test(prefix) || (level === 'part' && PART_END_PATTERN.test(rest))) return null;
 
   const number = parseNumeral(prefixedNumeral ?? plainNumeral);
-  const hasSeparator = SEPARATOR_START_PATTERN.test(rest);
-  const isSentence =
-    prefix === '' ? !hasSeparator && PROSE_END_PATTERN.test(rest) : PROSE_END_PATTERN.test(text);
   if (SIDE_STORY_PATTERN.test(prefix)) {
-    return {
-      style: 'side-story',
-      level: 'closing',
-      number,
-      strength: isSentence && !hasSeparator ? 'weak' : 'strong',
-    };
+    return { style: 'side-story', level: 'closing', number, strength: getUnitStrength(matchedText, rest) };
   }
+  const titledStrength = PROSE_END_PATTERN.test(text) || END_MARKER_PATTERN.test(rest) ? 'weak' : 'medium';
+  return {
+    style: unit,
+    level,
+    number,
+    strength: prefix === '' ? getUnitStrength(matchedText, rest) : titledStrength,
+  };
+}
+
+/** `numberedUnit` is such as "제3장", and `rest` is the text after it. */
+function getUnitStrength(numberedUnit: string, rest: string): HeadingForm['strength'] {
+  const hasSeparator = SEPARATOR_START_PATTERN.test(rest);
+  if (END_MARKER_PATTERN.test(rest) || (!hasSeparator && PROSE_END_PATTERN.test(rest))) return 'weak';
+  // "제사장" is also a priest, "제일 화" most angry, "3회" three times, and "3장!" an exclamation.
+  if (/^제사|^제일 |^\d.*[회막절]$/.test(numberedUnit) || /^(?:[!?]|\.\.)/.test(rest)) return 'medium';
   // Without 제, the units other than 화 also count things: "3장 남은 카드".
-  const isEvident =
-    prefix === '' &&
-    (hasSeparator || (rest.startsWith(' ') && (unit === '화' || ordinalPrefix !== undefined)));
-  if (isSentence) return { style: unit, level, number, strength: 'weak' };
-  return { style: unit, level, number, strength: isEvident ? 'strong' : 'medium' };
+  return hasSeparator || (rest.startsWith(' ') && /^[제第]|화$/.test(numberedUnit)) ? 'strong' : 'medium';
 }
 
 /** "Prologue", "외전 - Title", "Title 에필로그". */
@@ -130,7 +115,8 @@ function parseNamedForm(text: string): HeadingForm | null {
   const name = openingName ?? closingName;
   const hasSubtitleSeparator = text.startsWith(name) && /^(?: ?\d+)?(?:\.| ?[\]>)—–:-])/.test(rest);
   const isProse = /^,? [a-z]/.test(rest) || (!hasSubtitleSeparator && PROSE_END_PATTERN.test(text));
-  if (isProse || END_MARKER_PATTERN.test(rest)) return null;
+  const isOtherMeaning = AMBIGUOUS_NAME_PATTERN.test(name) && !SEPARATOR_START_PATTERN.test(rest);
+  if (isProse || isOtherMeaning || END_MARKER_PATTERN.test(rest)) return null;
   const numeral = /^\W*(\d+)/.exec(rest)?.[1];
   return {
     style: name.toLowerCase(),
@@ -138,31 +124,6 @@ function parseNamedForm(text: string): HeadingForm | null {
     number: numeral ? parseNumeral(numeral) : null,
     strength: 'strong',
   };
-}
-
-/** "#3", "3", "III. Title", "Title (3)", "Stave Three". */
-function parseNumberForm(text: string): HeadingForm | null {
-  const hashNumeral = HASH_PATTERN.exec(text)?.[1];
-  if (hashNumeral) return { ...createWeakForm('#', hashNumeral), strength: 'medium' };
-  const bareNumeral = BARE_NUMBER_PATTERN.exec(text)?.[1];
-  if (bareNumeral) return createWeakForm(`bare:${getNumeralSystem(bareNumeral)}`, bareNumeral);
-  const [, arabicNumeral, otherNumeral] = NUMBERED_TITLE_PATTERN.exec(text) ?? [];
-  const leadingNumeral = arabicNumeral ?? otherNumeral;
-  if (leadingNumeral) return createWeakForm(`numbered:${getNumeralSystem(leadingNumeral)}`, leadingNumeral);
-  const arcNumeral = ARC_PATTERN.exec(text)?.[1];
-  if (arcNumeral) return createWeakForm(ARC_STYLE, arcNumeral);
-
-  const [, words, numeral] = WORD_NUMBER_PATTERN.exec(text) ?? TITLE_NUMBER_PATTERN.exec(text) ?? [];
-  if (!words || !numeral || COUNTER_WORD_PATTERN.test(words.toLowerCase())) return null;
-  return createWeakForm(`word:${words.toLowerCase()}`, numeral);
-}
-
-function createWeakForm(style: string, numeral: string): HeadingForm {
-  return { style, level: 'chapter', number: parseNumeral(numeral), strength: 'weak' };
-}
-
-function getNumeralSystem(numeral: string): string {
-  return /^\d/.test(numeral) ? 'digits' : 'letters';
 }
 
 function getKeywordLevel(keyword: string): HeadingLevel {

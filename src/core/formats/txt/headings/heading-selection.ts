@@ -84,7 +84,9 @@ function continuesNumbering({ first, last }: Series, { previous, next }: Neighbo
 
 /** Whether the series starts again at 1, in a selected style, outside any selected series. */
 function restartsNumbering({ first }: Series, { previous, next }: Neighbours): boolean {
-  return first.number === 1 && (previous ?? next)?.style === first.style && (next?.number ?? 1) === 1;
+  const neighbour = previous ?? next;
+  const isSameForm = neighbour?.style === first.style && neighbour.strength === first.strength;
+  return first.number === 1 && isSameForm && (next?.number ?? 1) === 1;
 }
 
 function isChapterSeries({ members, first, last }: Series, minLength: number, textLength: number): boolean {

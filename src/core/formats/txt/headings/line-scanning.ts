@@ -5,6 +5,7 @@ import { decodeText } from '../decoding';
 import type { LineFilter } from './line-filter';
 
 const CONTEXT_LENGTH = 80;
+const CP949_CONTEXT_BYTES = 96;
 const DIGIT_PATTERN = /[0-9０-９]/;
 const CP949_IDEOGRAPHIC_SPACE_BYTE = 0xa1;
 
@@ -70,11 +71,12 @@ export function* scanCp949Lines(bytes: Uint8Array, filter: LineFilter): Generato
       return {
         offset: countedCharacters,
         sectionFraction: start / bytes.length,
-        textBefore: decodeRange(start - 2 * CONTEXT_LENGTH, start),
-        textAfter: rawText.slice(text.length) + decodeRange(end, end + 2 * CONTEXT_LENGTH),
+        textBefore: decodeRange(start - CP949_CONTEXT_BYTES, start),
+        textAfter: rawText.slice(text.length) + decodeRange(end, end + CP949_CONTEXT_BYTES),
       };
     };
-    yield { text, readContext };
+    // A lone CR in a file of LFs makes several lines of the range.
+    if (!text.includes('\n')) yield { text, readContext };
   }
 }
 
