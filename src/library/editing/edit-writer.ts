@@ -12,15 +12,12 @@ import { deletePageEdits, hasPageEdits, insertPageEdits } from '../../store/quer
 import type { LibraryContext } from '../context';
 import { getReadingPosition, type BookDocument, type StoredPosition } from '../reading/book-document';
 import type { TextSession } from '../reading/text-session';
-import type { SectionUpdate } from './section-update';
+import { EditPlanner, type SectionUpdate } from './edit-planner';
 
 /** The share of the progress bar for planning. The rest is for writing. */
 const PLANNING_FRACTION = 0.6;
 
-type PlanUpdates = (
-  current: BookDocument,
-  onProgress: (fraction: number) => void,
-) => Promise<SectionUpdate[]>;
+type PlanUpdates = (planner: EditPlanner, onProgress: (fraction: number) => void) => Promise<SectionUpdate[]>;
 
 /**
  * Stores the updates from `planUpdates` in one transaction, together with the chapter titles and stored positions
@@ -38,7 +35,7 @@ export async function writeEdits(
 
   await session.changeText(async (current) => {
     const bookId = current.book.id;
-    const updates = await planUpdates(current, (fraction) =>
+    const updates = await planUpdates(new EditPlanner(database.orm, current), (fraction) =>
       options?.onProgress?.(fraction * PLANNING_FRACTION),
     );
     // Text typed at the top of the page must come into view, while a bookmark stays on its own text.
@@ -69,12 +66,12 @@ async function writeUpdates(
   updates: readonly SectionUpdate[],
   options?: TaskOptions,
 ): Promise<void> {
-  const idBatches = [...splitIntoBatches(updates.flatMap((update) => update.deletedEditIds))];
-  const rowBatches = [...splitIntoBatches(updates.flatMap((update) => update.insertedRows))];
+  const deletedIds = updates.flatMap((update) => update.deletedEdits.map(({ row }) => row.id));
+  const insertedRows = updates.flatMap((update) => update.insertedEdits.map(({ row }) => row));
   const titleUpdates = updates.flatMap((update) => update.titleUpdates);
   const statements = [
-    ...idBatches.map((editIds) => () => deletePageEdits(orm, editIds)),
-    ...rowBatches.map((rows) => () => insertPageEdits(orm, rows)),
+    ...Array.from(splitIntoBatches(deletedIds), (editIds) => () => deletePageEdits(orm, editIds)),
+    ...Array.from(splitIntoBatches(insertedRows), (rows) => () => insertPageEdits(orm, rows)),
     ...titleUpdates.map((titleUpdate) => () => updateEditedTitle(orm, titleUpdate)),
   ];
   for (const [index, runStatement] of statements.entries()) {

@@ -3,7 +3,6 @@ import { comparePositions, type TextRange } from '../../core/text/positions';
 import type { LibraryContext } from '../context';
 import type { TextSession } from '../reading/text-session';
 import { writeEdits } from './edit-writer';
-import { planChanges } from './section-update';
 
 export async function loadPageDraft(session: TextSession): Promise<PageDraft> {
   // This also waits for a running undo, which would make the draft stale.
@@ -25,15 +24,14 @@ export async function savePageDraft(
   const changedSections = findDraftChanges(draft, typedText);
   if (changedSections.length === 0) return;
 
-  const { database, platform } = context;
   const saveColumns = {
-    savedAt: platform.clock.now(),
+    savedAt: context.platform.clock.now(),
     batchId: null,
     batchQuery: null,
     batchReplacement: null,
   };
-  await writeEdits(context, session, (current) =>
-    Promise.all(changedSections.map((changes) => planChanges(database.orm, current, changes, saveColumns))),
+  await writeEdits(context, session, (planner) =>
+    Promise.all(changedSections.map((changes) => planner.planChanges(changes, saveColumns))),
   );
 }
 

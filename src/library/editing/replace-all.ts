@@ -7,8 +7,8 @@ import { generateReplacementChanges } from '../../core/text/editing/replacement-
 import type { SearchResults } from '../../core/text/search/search-results';
 import type { LibraryContext } from '../context';
 import type { TextSession } from '../reading/text-session';
+import type { SectionUpdate } from './edit-planner';
 import { writeEdits } from './edit-writer';
-import { planChanges, type SectionUpdate } from './section-update';
 
 /**
  * Replaces every match of `results`, a finished search of the session's current text, in one transaction.
@@ -28,11 +28,11 @@ export async function replaceAllMatches(
   await writeEdits(
     context,
     session,
-    async (current, onProgress) => {
+    async (planner, onProgress) => {
       const updates: SectionUpdate[] = [];
       for await (const changes of generateReplacementChanges(results, rule)) {
         onProgress(Math.min(updates.length / results.summaries.length, 1));
-        updates.push(await planChanges(context.database.orm, current, changes, saveColumns));
+        updates.push(await planner.planChanges(changes, saveColumns));
         await options.checkpoint();
       }
       return updates;

@@ -3,14 +3,13 @@ import { listEditedSectionIndexes } from '../../store/queries/page-edits';
 import type { PageEdit } from '../../store/schema/page-edits';
 import type { LibraryContext } from '../context';
 import type { TextSession } from '../reading/text-session';
+import type { SectionUpdate } from './edit-planner';
 import { writeEdits } from './edit-writer';
-import { planRevert, type SectionUpdate } from './section-update';
 
 export function revertEdit(context: LibraryContext, session: TextSession, edit: PageEdit): Promise<void> {
-  return writeEdits(context, session, async (current) => {
-    const source = await current.document.source.loadSection(edit.sectionIndex);
-    return [await planRevert(context.database.orm, current, source, (row) => row.id === edit.id)];
-  });
+  return writeEdits(context, session, async (planner) => [
+    await planner.planRevert(edit.sectionIndex, (row) => row.id === edit.id),
+  ]);
 }
 
 /** Undoes a replace-all in one transaction. A match that was edited again since then keeps its later text. */
@@ -24,14 +23,13 @@ export function revertBatch(
   return writeEdits(
     context,
     session,
-    async (current, onProgress) => {
-      const sectionIndexes = await listEditedSectionIndexes(orm, current.book, batchId);
+    async (planner, onProgress) => {
+      const sectionIndexes = await listEditedSectionIndexes(orm, session.store.getState().book, batchId);
       const updates: SectionUpdate[] = [];
       for (const sectionIndex of sectionIndexes) {
         await options.checkpoint();
         onProgress(updates.length / sectionIndexes.length);
-        const source = await current.document.source.loadSection(sectionIndex);
-        updates.push(await planRevert(orm, current, source, (row) => row.batchId === batchId));
+        updates.push(await planner.planRevert(sectionIndex, (row) => row.batchId === batchId));
       }
       return updates;
     },

@@ -1,7 +1,8 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, asc, eq, gte } from 'drizzle-orm';
 
 import type { SourceSection } from '../../core/text/text-source';
 import type { Orm } from '../database';
+import { createReadAhead } from '../read-ahead';
 import { bookmarks } from '../schema/bookmarks';
 import { chapters, type Chapter } from '../schema/chapters';
 
@@ -9,13 +10,23 @@ import { chapters, type Chapter } from '../schema/chapters';
 
 export type TitleUpdate = Pick<Chapter, 'bookId' | 'startOffset' | 'title' | 'editedTitle'>;
 
-export function listSectionChapters(orm: Orm, bookId: string, section: SourceSection): Promise<Chapter[]> {
-  const lastOffset = section.baseOffset + section.text.length - 1;
-  return orm
-    .select()
-    .from(chapters)
-    .where(and(eq(chapters.bookId, bookId), between(chapters.startOffset, section.baseOffset, lastOffset)))
-    .all();
+/** Returns a function that lists the chapters of a section, for a task that visits sections in order. */
+export function createChapterReader(
+  orm: Orm,
+  bookId: string,
+): (section: SourceSection) => Promise<Chapter[]> {
+  const readRows = createReadAhead(
+    (minOffset, limit) =>
+      orm
+        .select()
+        .from(chapters)
+        .where(and(eq(chapters.bookId, bookId), gte(chapters.startOffset, minOffset)))
+        .orderBy(asc(chapters.startOffset))
+        .limit(limit)
+        .all(),
+    (chapter) => chapter.startOffset,
+  );
+  return ({ baseOffset, text }) => readRows(baseOffset, baseOffset + text.length - 1);
 }
 
 /** Finds the chapter by its content, because a running scan may replace its row and reuse the id. */

@@ -1,9 +1,10 @@
-import { and, asc, count, desc, eq, inArray, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gte, inArray, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
 
 import type { TextEncoding } from '../../core/book';
 import type { SourceSection } from '../../core/text/text-source';
 import type { SectionEdit } from '../../core/text/working-text';
 import type { Orm } from '../database';
+import { createReadAhead } from '../read-ahead';
 import type { Book } from '../schema/books';
 import { pageEdits, type PageEdit } from '../schema/page-edits';
 
@@ -34,6 +35,25 @@ export async function listSectionEdits(
     .where(and(isInScope(book), eq(pageEdits.sectionIndex, section.index)))
     .orderBy(asc(pageEdits.startOffset));
   return rows.map((row) => toStoredEdit(row, section));
+}
+
+export type EditReader = (section: SourceSection) => Promise<StoredEdit[]>;
+
+/** Like `listSectionEdits`, for a task that visits many sections in order. Valid until the edits change. */
+export function createEditReader(orm: Orm, book: EditScope): EditReader {
+  const readRows = createReadAhead(
+    (minIndex, limit) =>
+      orm
+        .select()
+        .from(pageEdits)
+        .where(and(isInScope(book), gte(pageEdits.sectionIndex, minIndex)))
+        .orderBy(asc(pageEdits.sectionIndex), asc(pageEdits.startOffset))
+        .limit(limit)
+        .all(),
+    (row) => row.sectionIndex,
+  );
+  return async (section) =>
+    (await readRows(section.index, section.index)).map((row) => toStoredEdit(row, section));
 }
 
 export function toStoredEdit(row: PageEdit, { baseOffset }: SourceSection): StoredEdit {

@@ -2,7 +2,7 @@ import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import type { TextEncoding } from '../../book';
-import { decodeText } from '../../formats/txt/decoding';
+import { decodeText, getWhatwgLabel } from '../../formats/txt/decoding';
 import { CARRIAGE_RETURN, LINE_FEED, SPACE } from '../characters';
 import { filterCp949CharacterStarts, findByteOccurrences, hasTermAt, type EncodedTerm } from './byte-search';
 import { hasLetterCase } from './case-folding';
@@ -66,7 +66,7 @@ function createTermEncoder(
   sampleBytes: Uint8Array,
 ): (term: string) => EncodedTerm | null {
   const encodeText: (text: string) => Uint8Array =
-    encoding === 'cp949' ? createMultibyteEncoder('euc-kr') : utf8fromString;
+    encoding === 'cp949' ? createMultibyteEncoder(getWhatwgLabel(encoding)) : utf8fromString;
   const byteCounts = new Uint32Array(BYTE_VALUE_COUNT);
   sampleBytes.forEach((byte) => (byteCounts[byte] = (byteCounts[byte] ?? 0) + 1));
 

@@ -52,6 +52,13 @@ function findSpelling(
 ): OffsetRange[] {
   const [firstTerm, ...otherTerms] = spelling;
   if (!firstTerm) return [];
+  // One scan for a long word is cheaper than following up each occurrence of a short first word, such as "the".
+  const longestTerm = spelling.reduce((longest, term) =>
+    term.text.length > longest.text.length ? term : longest,
+  );
+  const hasRarerTerm = longestTerm.text.length > 2 * firstTerm.text.length;
+  if (hasRarerTerm && text.findOccurrences(longestTerm.text).length === 0) return [];
+
   const firstLength = text.getTermLength(firstTerm.text);
   let matches = text.findOccurrences(firstTerm.text).map((start) => ({ start, end: start + firstLength }));
   for (const term of otherTerms) matches = extendMatches(text, matches, term, joinProfile);

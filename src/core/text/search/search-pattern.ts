@@ -1,4 +1,4 @@
-import { isHangulSyllable } from '../characters';
+import { isHangulSyllable, isLowSurrogate, SPACE } from '../characters';
 import { cleanTypedText } from '../editing/typed-text';
 import type { JoinProfile } from '../joining/join-profile';
 import { joinsWithoutSpace } from '../joining/line-features';
@@ -42,20 +42,20 @@ export function createSearchPattern(query: string, options: ParagraphOptions): S
     ...APOSTROPHES.map((apostrophe) => form.replace(/['’]/g, apostrophe)),
   ]);
   return {
-    spellings: [...new Set(variants.map(foldCase))].map((text) => splitTerms(text, joinProfile !== null)),
+    spellings: [...new Set(variants.map(foldCase))].map((text) => splitTerms(text, joinProfile)),
     hasLetterCase: hasLetterCase(query),
     joinProfile,
   };
 }
 
-/** Splits at each single space between words, and, if `joinsLines`, wherever a line can break inside a word. */
-function splitTerms(text: string, joinsLines: boolean): SearchTerm[] {
+/** Splits at each single space between words, and, if lines are joined, wherever a line can break inside a word. */
+function splitTerms(text: string, joinProfile: JoinProfile | null): SearchTerm[] {
   const terms: SearchTerm[] = [];
   let termStart = 0;
   let followsSpace = false;
   for (let offset = 1; offset < text.length; offset += 1) {
     const isWordSpace = /^\S \S$/.test(text.slice(offset - 1, offset + 2));
-    if (isWordSpace || (joinsLines && canBreakInsideWord(text, offset))) {
+    if (isWordSpace || (joinProfile && canBreakInsideWord(text, offset, joinProfile))) {
       terms.push({ text: text.slice(termStart, offset), followsSpace });
       termStart = isWordSpace ? offset + 1 : offset;
       followsSpace = isWordSpace;
@@ -64,9 +64,10 @@ function splitTerms(text: string, joinsLines: boolean): SearchTerm[] {
   return [...terms, { text: text.slice(termStart), followsSpace }];
 }
 
-function canBreakInsideWord(text: string, offset: number): boolean {
+function canBreakInsideWord(text: string, offset: number, { wrap }: JoinProfile): boolean {
   const previousCodeUnit = text.charCodeAt(offset - 1);
   const codeUnit = text.charCodeAt(offset);
+  if (wrap?.splitsWords) return previousCodeUnit !== SPACE && codeUnit !== SPACE && !isLowSurrogate(codeUnit);
   return (
     joinsWithoutSpace(previousCodeUnit, codeUnit) ||
     (isHangulSyllable(previousCodeUnit) && isHangulSyllable(codeUnit))

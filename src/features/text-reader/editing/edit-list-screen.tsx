@@ -21,6 +21,7 @@ import { ErrorScreen } from '../../../ui/screen/error-screen';
 import { Screen } from '../../../ui/screen/screen';
 import { ScreenHeader } from '../../../ui/screen/screen-header';
 import { editingStrings } from '../../../ui/strings/editing';
+import { ENCODING_NAMES } from '../../../ui/strings/encoding';
 import { useStrings } from '../../../ui/strings/language-context';
 import { readerStrings } from '../../../ui/strings/reader';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../ui/theme/tokens';
@@ -73,7 +74,7 @@ function EditList({ navigation, route }: ScreenProps<'EditList'>) {
     return match(entry)
       .with({ kind: 'inactive' }, ({ editCount, encoding }) => (
         <AppText variant="label" color="muted" style={styles.notice}>
-          {strings.inactiveEdits(editCount, encoding.toUpperCase())}
+          {strings.inactiveEdits(editCount, ENCODING_NAMES[encoding])}
         </AppText>
       ))
       .with({ kind: 'heading' }, ({ group }) => <SectionHeading title={strings.groups[group]} />)

@@ -14,6 +14,7 @@ import { Screen } from '../../../ui/screen/screen';
 import { commonStrings } from '../../../ui/strings/common';
 import { editingStrings } from '../../../ui/strings/editing';
 import { useStrings } from '../../../ui/strings/language-context';
+import { getTextInputColors } from '../../../ui/theme/text-input-colors';
 import { useTheme } from '../../../ui/theme/theme-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../ui/theme/tokens';
 import { useSession } from '../session/session-context';
@@ -75,8 +76,7 @@ export function PageEditor({ draft }: { draft: PageDraft }) {
         spellCheck={false}
         smartInsertDelete={false}
         disableFullscreenUI
-        cursorColor={theme.accent}
-        keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+        {...getTextInputColors(theme)}
         maxFontSizeMultiplier={2}
         readOnly={status !== 'editing'}
         value={text}
