@@ -28,7 +28,7 @@ import { createTestServices } from './test-services';
 
 export const NOVEL = generateNovel({ language: 'en', paragraphsPerChapter: 8 });
 export const COMIC = createZip(
-  ['1/a.png', '1/b.png', '2/a.png', '2/b.png'].map((name) => ({ name, content: createPng(20, 30) })),
+  ['1화/a.png', '1화/b.png', '2화/a.png', '2화/b.png'].map((name) => ({ name, content: createPng(20, 30) })),
 );
 export const UNINTERRUPTED_TASK: BackupTask = { async checkpoint() {} };
 

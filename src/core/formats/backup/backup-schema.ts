@@ -114,6 +114,7 @@ const RECORD_SCHEMAS = {
     bookId: v.string(),
     index: countSchema,
     title: v.string(),
+    number: v.nullable(v.number()),
     pageIndex: countSchema,
     progress: fractionSchema,
   }),
