@@ -4,11 +4,13 @@ import {
   getButton,
   getReaderPage,
   launchApp,
+  launchWithTextBook,
   openTextBook,
   pressBarButton,
   setSlider,
   showBars,
 } from './support/app';
+import { editPage, readExportedFile } from './support/editing';
 import { chooseBookAction, expectBookTitles, launchWithBooks } from './support/library';
 import { expect, test } from './support/test';
 
@@ -89,6 +91,15 @@ test('a book is deleted only after confirmation', async ({ page }) => {
   await expectNoAxeViolations(page);
   await getButton(page, 'Delete').click();
   await expectBookTitles(page, ['Anchor']);
+});
+
+test('deleting an edited book offers its export first', async ({ page }) => {
+  await launchWithTextBook(page, 'Anchor.txt', 'The shpi sailed.');
+  await editPage(page, 'shpi', 'ship');
+  await pressBarButton(page, 'Back');
+  await chooseBookAction(page, 'Anchor', 'Delete');
+  await expect(page.getByRole('dialog')).toContainText('You have edited this book.');
+  expect((await readExportedFile(page)).text).toContain('The ship sailed.');
 });
 
 test('selected books go on a new shelf, which filters the library', async ({ page }) => {

@@ -7,7 +7,7 @@ import type { ByteSource } from '../ports/files';
 export type NameKind = 'text' | 'archive' | 'image' | 'metadata' | 'unknown';
 
 /** What a file's first bytes show. Only the TXT analyzer can tell whether 'other' is text. */
-export type ContentKind = 'zip' | 'rar' | 'seven-zip' | 'image' | 'other';
+type ContentKind = 'zip' | 'rar' | 'seven-zip' | 'image' | 'other';
 
 const EXTENSIONS: [NameKind, string[]][] = [
   ['text', ['txt', 'text']],

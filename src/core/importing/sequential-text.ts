@@ -41,6 +41,11 @@ export class SequentialText {
     return text;
   }
 
+  /** Returns the fraction of the sections that precede the unread text. */
+  getProgress(): number {
+    return this.nextSectionIndex / this.source.sectionCount;
+  }
+
   /** Returns null if `sourceOffset` precedes the stream. */
   toStreamOffset(sourceOffset: number): number | null {
     const section = this.sections[findFloorIndex(this.sections, sourceOffset, (item) => item.baseOffset)];

@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../async/checkpoint';
+import type { TaskOptions } from '../async/checkpoint';
 import { clamp } from '../math';
 import type { TextSource } from '../text/text-source';
 import { countCommonPrefix, countCommonSuffix } from './comparison';
@@ -35,14 +35,14 @@ export async function alignSerial(
   previous: TextSource,
   next: TextSource,
   firstSectionIndex: number,
-  checkpoint: Checkpoint,
+  options: TaskOptions,
 ): Promise<SerialAlignment | null> {
   const previousText = new SequentialText(previous, firstSectionIndex);
   const nextText = new SequentialText(next, firstSectionIndex);
   const headLengths = firstSectionIndex === 0 ? await measureHeads(previous, next) : { previous: 0, next: 0 };
   const previousHead = await previousText.readText(headLengths.previous);
   const nextHead = await nextText.readText(headLengths.next);
-  const { bodyLength, previousEnding, nextEnding } = await compareBodies(previousText, nextText, checkpoint);
+  const { bodyLength, previousEnding, nextEnding } = await compareBodies(previousText, nextText, options);
   if (previousEnding.length > MAX_CHANGED_ENDING_LENGTH || nextEnding.length <= previousEnding.length)
     return null;
 
@@ -65,11 +65,12 @@ async function measureHeads(previous: TextSource, next: TextSource) {
 }
 
 /** Reads both streams up to their first difference. An ending is cut off once it exceeds the allowed length. */
-async function compareBodies(previousText: SequentialText, nextText: SequentialText, checkpoint: Checkpoint) {
+async function compareBodies(previousText: SequentialText, nextText: SequentialText, options: TaskOptions) {
   for (let offset = 0; ; offset += COMPARISON_LENGTH) {
     const previousChunk = await previousText.readText(COMPARISON_LENGTH);
     const nextChunk = await nextText.readText(COMPARISON_LENGTH);
-    await checkpoint();
+    options.onProgress?.(previousText.getProgress());
+    await options.checkpoint();
     if (previousChunk.length === COMPARISON_LENGTH && previousChunk === nextChunk) continue;
 
     const length = countCommonPrefix(previousChunk, nextChunk);

@@ -19,7 +19,7 @@ import type { ImportedBook } from './import-report';
 import { findContinuedBook } from './serial-detection';
 import { countLostEdits, updateSerial } from './serial-update';
 
-export interface AddBookOptions extends TaskOptions, Pick<ImportListener, 'confirmUpdate'> {
+interface AddBookOptions extends TaskOptions, Pick<ImportListener, 'confirmUpdate'> {
   shelfName: string | null;
   addedAt: number;
   /** The books of the same import. Files that were picked together are never offered as updates of each other. */

@@ -58,7 +58,7 @@ async function alignFiles(
   for (const encoding of new Set([detectedEncoding, bookEncoding])) {
     const firstChangedSectionIndex = encoding === bookEncoding ? equalSectionCount : 0;
     const next = createTxtSource(file, encoding);
-    const alignment = await alignSerial(previous, next, firstChangedSectionIndex, options.checkpoint);
+    const alignment = await alignSerial(previous, next, firstChangedSectionIndex, options);
     if (alignment) return { book, encoding, firstChangedSectionIndex, alignment };
   }
   return null;

@@ -34,6 +34,7 @@ export function BookCover({ book, width }: { book: BookSummary; width: number })
 function CoverImage({ coverPath, title, width }: { coverPath: string; title: string; width: number }) {
   const { documents } = useServices().platform;
   const [damagedPath, setDamagedPath] = useState<string | null>(null);
+  const [isLandscape, setIsLandscape] = useState(false);
   const loadCover = useCallback(
     async () => ({ coverPath, uri: await documents.getFileUri(coverPath) }),
     [documents, coverPath],
@@ -48,6 +49,8 @@ function CoverImage({ coverPath, title, width }: { coverPath: string; title: str
       recyclingKey={coverPath}
       accessibilityLabel=""
       cachePolicy="memory"
+      contentFit={isLandscape ? 'contain' : 'cover'}
+      onLoad={({ source }) => setIsLandscape(source.width > source.height)}
       onError={() => setDamagedPath(coverPath)}
       style={styles.image}
     />

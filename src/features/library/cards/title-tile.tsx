@@ -35,7 +35,7 @@ const INITIAL_SCALE = 0.4;
 
 /** A cover for a book without a picture: a cloth binding. The volumes of a series get the same colour. */
 export function TitleTile({ title, width }: { title: string; width: number }) {
-  const { bundledSerifFamily } = useServices().platform.fonts;
+  const { fonts, lineMeasurer } = useServices().platform;
   const hasFullTitle = width >= MIN_TITLED_WIDTH;
   const fontSize = Math.floor(width * (hasFullTitle ? getTitleScale(title) : INITIAL_SCALE));
   return (
@@ -46,9 +46,12 @@ export function TitleTile({ title, width }: { title: string; width: number }) {
           allowFontScaling={false}
           numberOfLines={MAX_TITLE_LINE_COUNT}
           lineBreakStrategyIOS="hangul-word"
-          style={[styles.title, { fontFamily: bundledSerifFamily, fontSize, lineHeight: fontSize * 1.3 }]}
+          style={[
+            styles.title,
+            { fontFamily: fonts.bundledSerifFamily, fontSize, lineHeight: fontSize * 1.3 },
+          ]}
         >
-          {hasFullTitle ? title : getInitial(title)}
+          {hasFullTitle ? lineMeasurer.prepareRunTexts([joinNumberRanges(title)])[0] : getInitial(title)}
         </Text>
         {hasFullTitle && <View style={styles.ornament} />}
       </View>
@@ -70,6 +73,11 @@ function getTitleScale(title: string): number {
 
 function estimateWidthInEm(text: string): number {
   return [...text].reduce((sum, character) => sum + (character >= FIRST_WIDE_CHARACTER ? 1 : 0.56), 0);
+}
+
+/** A word joiner keeps a range such as 1-350 on one line. */
+function joinNumberRanges(title: string): string {
+  return title.replace(/\d-(?=\d)/g, '$&\u2060');
 }
 
 function getInitial(title: string): string {
