@@ -103,9 +103,10 @@ export class ComicSession {
 
   /** Shows the page at `target`, and offers the way back. */
   jumpTo(target: ComicPosition): Promise<void> {
-    return this.enqueue(() => {
+    return this.enqueue(async () => {
       const { position, returnPosition, hasMovedSinceJump } = this.store.getState();
-      return this.commitJump(target, hasMovedSinceJump ? position : (returnPosition ?? position));
+      if (target.pageIndex === position.pageIndex && target.offsetY === position.offsetY) return;
+      await this.commitJump(target, hasMovedSinceJump ? position : (returnPosition ?? position));
     });
   }
 

@@ -69,6 +69,12 @@ describe('turning', () => {
     expect(pageIndexes).toEqual([1, 3, 5, 3]);
   });
 
+  it('offers no way back after a jump to the current page', async () => {
+    const { session } = await importAndOpenComic(createComic(3));
+    await session.jumpTo({ pageIndex: 0, offsetY: 0 });
+    expect(session.store.getState().returnPosition).toBeNull();
+  });
+
   it('returns to where a series of jumps began', async () => {
     const { session } = await importAndOpenComic(createComic(20));
     await session.turnPage(1, false);

@@ -27,20 +27,23 @@ export const TileImage = memo(function TileImage({ page, tileIndex, width, heigh
   function renderContent() {
     if (error || hasDecodeFailed) return <PagePlaceholder pageIndex={page.index} error={error} />;
     if (uri === undefined) return <LoadingView />;
+    // The transform is on a wrapper, because iOS includes an image view's own transform in its size.
     return (
-      <Image
-        source={{ uri }}
-        accessible
-        accessibilityLabel={strings.pageName(page.index + 1)}
-        cachePolicy="none"
-        loading="eager"
-        draggable={false}
-        allowDownscaling={isOversized}
-        // Android does not downscale with 'fill'.
-        contentFit={isOversized ? 'cover' : 'fill'}
-        onError={() => setHasDecodeFailed(true)}
-        style={isOversized ? styles.zoomedSize : StyleSheet.absoluteFill}
-      />
+      <View style={isOversized ? styles.zoomedSize : StyleSheet.absoluteFill}>
+        <Image
+          source={{ uri }}
+          accessible
+          accessibilityLabel={strings.pageName(page.index + 1)}
+          cachePolicy="none"
+          loading="eager"
+          draggable={false}
+          allowDownscaling={isOversized}
+          // Android does not downscale with 'fill'.
+          contentFit={isOversized ? 'cover' : 'fill'}
+          onError={() => setHasDecodeFailed(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
     );
   }
 
