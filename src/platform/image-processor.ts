@@ -4,7 +4,9 @@ import {
   type ImageManipulatorContext,
   type ImageRef,
 } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
+import { getImageBackgroundModule } from '../../modules/image-background';
 import { toAppError } from '../core/errors';
 import type { ExternalFile } from '../core/ports/files';
 import type { ImageProcessor, Rectangle } from '../core/ports/images';
@@ -54,6 +56,7 @@ async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> 
 /** Releases `image`. */
 async function saveJpeg(image: ImageRef): Promise<ExternalFile> {
   try {
+    if (Platform.OS === 'android') await getImageBackgroundModule().fillBackground(image);
     const { uri } = await translateWriteErrors(() =>
       image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }),
     );

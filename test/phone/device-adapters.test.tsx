@@ -2,10 +2,10 @@ import { setImmediate } from 'node:timers/promises';
 
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { createPhonePlatform } from '../../src/platform/phone-platform';
-import { measureLineTexts } from '../contracts/text';
+import { measureLineTexts, PARAGRAPH_STYLE } from '../contracts/text';
 import { device, setAppState, SYSTEM_BRIGHTNESS } from './native/device';
 import { writeUserFile } from './native/user-files';
 import { testOn } from './support/platform-tests';
@@ -70,6 +70,23 @@ describe('line measurer', () => {
     render(<PlatformHost />);
     expect(screen.getByText('sea', { includeHiddenElements: true })).toBeTruthy();
     expect(screen.queryByText('sea')).toBeNull();
+    await lines;
+  });
+
+  testOn('android', 'the measuring width does not round up past the drawn width', async () => {
+    // At this density a width of 316 is drawn 830 pixels wide. React Native converts in 32-bit floats.
+    const density = 2.625;
+    const drawnWidthPixels = 830;
+    const { platform, PlatformHost } = createPhonePlatform();
+    const lines = measureLineTexts(platform.lineMeasurer, [{ text: 'sea' }], {
+      ...PARAGRAPH_STYLE,
+      width: 316,
+    });
+    render(<PlatformHost />);
+    const { style } = screen.getByText('sea', { includeHiddenElements: true }).props;
+    const { paddingRight = 0 } = StyleSheet.flatten(style);
+    const contentWidth = Math.fround(drawnWidthPixels / density) - paddingRight;
+    expect(Math.ceil(Math.fround(contentWidth * density))).toBe(drawnWidthPixels);
     await lines;
   });
 

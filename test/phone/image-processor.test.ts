@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
 
 import { createPhoneImageProcessor } from '../../src/platform/image-processor';
-import { createJpegHeader } from '../fixtures/images';
-import { imageStatistics } from './native/image-manipulator';
+import { createJpegHeader, createPng } from '../fixtures/images';
+import { imageStatistics, savedBackgroundColors } from './native/image-manipulator';
 import { writeUserFile } from './native/user-files';
 
 const REGIONS = [0, 2000, 4000].map((y) => ({ x: 0, y, width: 800, height: 2000 }));
@@ -39,4 +39,15 @@ test('a failed thumbnail releases its context', async () => {
   const { uri } = writeUserFile('corrupt.jpg', 'not an image');
   await Promise.allSettled([createPhoneImageProcessor().createThumbnail(uri, REGIONS[0], 100)]);
   expect(imageStatistics).toEqual({ decodeCount: 1, unreleasedCount: 0 });
+});
+
+test('a thumbnail gets a white background', async () => {
+  const { uri } = writeUserFile('cover.png', createPng(4, 6));
+  await createPhoneImageProcessor().createThumbnail(uri, { x: 0, y: 0, width: 4, height: 6 }, 2);
+  expect(savedBackgroundColors).toEqual(['white']);
+});
+
+test('every tile gets a white background', async () => {
+  for await (const tile of cutTiles()) await tile.release();
+  expect(savedBackgroundColors).toEqual(['white', 'white', 'white']);
 });

@@ -7,9 +7,11 @@ import * as contracts from '../contracts';
 import { describeContract } from '../contracts/describe-contract';
 import { SOURCE_CONTENT } from '../contracts/files';
 import { IMAGE_SIZE } from '../contracts/images';
+import { mediaSessionContract, schedulerContract, speechEngineContract } from '../contracts/speech';
 import { writeText } from '../contracts/text-files';
 import { createJpegHeader } from '../fixtures/images';
 import { device, SYSTEM_BRIGHTNESS, volumeKeysModule } from './native/device';
+import { expireAlarms, finishUtterance, readAloudModule, readAloudState } from './native/read-aloud';
 import { createIncomingUri, dialogs, selectFiles, USER_DIRECTORY, writeUserFile } from './native/user-files';
 
 const createPorts = () => createPhonePlatform().platform;
@@ -82,4 +84,13 @@ describeContract('screen', contracts.screenContract, () => ({
 describeContract('volume keys', contracts.volumeKeysContract, () => ({
   ...createPorts(),
   pressKey: (key) => volumeKeysModule.emit('onKeyPress', { key }),
+}));
+
+describeContract('speech engine', speechEngineContract, () => ({ ...createPorts().speech, finishUtterance }));
+describeContract('scheduler', schedulerContract, () => ({ ...createPorts().speech, expireAlarms }));
+
+describeContract('media session', mediaSessionContract, () => ({
+  ...createPorts().speech,
+  sendCommand: (command) => readAloudModule.emit('onCommand', { command }),
+  getShownState: () => readAloudState.sessionState,
 }));

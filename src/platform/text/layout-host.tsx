@@ -6,6 +6,11 @@ import { PARAGRAPH_TEXT_PROPS } from '../../core/ports/line-measurer';
 import type { LayoutBatch, LayoutParagraph, LayoutQueue } from './layout-queue';
 
 const LAYOUT_TIMEOUT_MS = 10_000;
+/**
+ * Android converts the measuring width to pixels and rounds it up. At densities such as 2.625, floating-point
+ * error would make it one pixel wider than the drawn Text, which could then need an extra line.
+ */
+const ROUNDING_INSET = 0.01;
 
 /** Lays out the queued paragraphs where neither the user nor a screen reader finds them. */
 export function LayoutHost({ queue }: { queue: LayoutQueue }) {
@@ -64,5 +69,5 @@ function useForegroundTimeout(onTimeout: () => void, delayMs: number): void {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', top: 0, left: 0, opacity: 0, pointerEvents: 'none' },
-  paragraph: { position: 'absolute', top: 0, left: 0 },
+  paragraph: { position: 'absolute', top: 0, left: 0, paddingRight: ROUNDING_INSET },
 });

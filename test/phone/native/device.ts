@@ -15,7 +15,6 @@ function createDeviceState() {
     keepAwakeTags: new Set<string>(),
     backupExclusions: [] as string[],
     fontFamiliesWithStyles: [] as string[],
-    spokenTexts: [] as string[],
     appStateChanged: createEmitter<string>(),
   };
 }
@@ -69,26 +68,6 @@ registerNativeModule('ExpoFontLoader', {
     const signature = Buffer.from(new File(uri).bytesSync()).toString('latin1', 0, 4);
     if (!FONT_SIGNATURES.includes(signature)) throw new Error(`Could not create font '${family}'`);
   },
-});
-
-registerNativeModule('ReadAloud', {
-  listVoices: async () =>
-    ['ko-KR', 'en-US'].map((tag) => ({
-      id: tag,
-      name: null,
-      languageTag: tag,
-      isOffline: true,
-      isDefault: true,
-      quality: 1,
-    })),
-  speak: async ({ text }: { text: string }) => void device.spokenTexts.push(text),
-  async cancelUtterances() {},
-  async releaseEngine() {},
-  async updateSession() {},
-  async releaseSession() {},
-  async setAlarm() {},
-  async cancelAlarm() {},
-  async registerBackgroundTask() {},
 });
 
 if (Platform.OS === 'android') {

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { imageMeta } from 'image-meta';
+import { Platform } from 'react-native';
 
 import { createId } from '../../../src/core/ids';
 import type { Size } from '../../../src/core/ports/images';
@@ -7,8 +8,11 @@ import { createJpegHeader } from '../../fixtures/images';
 import { registerNativeModule } from './module-registry';
 
 export const imageStatistics = { decodeCount: 0, unreleasedCount: 0 };
+/** For each saved JPEG, the colour that its transparent pixels became. */
+export const savedBackgroundColors: string[] = [];
 
 export function resetImageManipulator(): void {
+  savedBackgroundColors.length = 0;
   Object.assign(imageStatistics, { decodeCount: 0, unreleasedCount: 0 });
 }
 
@@ -32,12 +36,15 @@ class SharedObject {
 
 /** An image that has a size and no pixels. */
 class Image extends SharedObject {
+  backgroundColor = Platform.OS === 'android' ? 'black' : 'white';
+
   constructor(readonly size: Size) {
     super();
   }
 
   async saveAsync() {
     this.assertNotReleased();
+    savedBackgroundColors.push(this.backgroundColor);
     const file = new File(Paths.cache, `${createId()}.jpg`);
     file.write(createJpegHeader(this.size.width, this.size.height));
     return { uri: file.uri, ...this.size };
@@ -77,3 +84,12 @@ registerNativeModule('ExpoImageManipulator', {
   Image,
   manipulate: (source: string | Image) => new Context(source),
 });
+
+if (Platform.OS === 'android') {
+  registerNativeModule('ImageBackground', {
+    async fillBackground(image: Image) {
+      image.assertNotReleased();
+      image.backgroundColor = 'white';
+    },
+  });
+}

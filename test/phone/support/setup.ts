@@ -4,6 +4,7 @@ import { beforeEach, jest } from '@jest/globals';
 import '../native/module-registry';
 import { resetDevice } from '../native/device';
 import { resetImageManipulator } from '../native/image-manipulator';
+import { resetReadAloud } from '../native/read-aloud';
 import { resetDatabase } from '../native/sqlite';
 import { resetUserFiles } from '../native/user-files';
 
@@ -43,5 +44,6 @@ beforeEach(() => {
   resetDevice();
   resetUserFiles();
   resetImageManipulator();
+  resetReadAloud();
   resetDatabase();
 });

@@ -9,7 +9,9 @@ import {
 } from '../../contracts';
 import { describeContract } from '../../contracts/describe-contract';
 import { SOURCE_CONTENT } from '../../contracts/files';
+import { mediaSessionContract, schedulerContract, speechEngineContract } from '../../contracts/speech';
 import { createFakePlatform } from '../../fakes/fake-platform';
+import { createFakeSpeechPorts } from '../../fakes/fake-speech-ports';
 import { createMemoryFile } from '../../fakes/memory-file-store';
 
 // The other fakes are stubs with fixed results, to which no contract applies.
@@ -29,4 +31,24 @@ describeContract('incoming files', incomingFilesContract, () => {
 describeContract('volume keys', volumeKeysContract, () => {
   const { volumeKeys } = createFakePlatform();
   return { volumeKeys, pressKey: volumeKeys.emit };
+});
+
+describeContract('speech engine', speechEngineContract, () => {
+  const { engine } = createFakeSpeechPorts();
+  return { engine, finishUtterance: (type) => engine.finishUtterance(type) };
+});
+
+describeContract('media session', mediaSessionContract, () => {
+  const { mediaSession } = createFakeSpeechPorts();
+  return { mediaSession, sendCommand: mediaSession.sendCommand, getShownState: () => mediaSession.state };
+});
+
+describeContract('scheduler', schedulerContract, () => {
+  const { scheduler } = createFakeSpeechPorts();
+  return {
+    scheduler,
+    expireAlarms() {
+      for (const name of scheduler.alarmDelays.keys()) void scheduler.expireAlarm(name);
+    },
+  };
 });

@@ -110,6 +110,14 @@ describe('Android', () => {
     },
   );
 
+  test('text is drawn with the line breaks that React Native measured', () => {
+    const item = readElements(join(ANDROID_DIRECTORY, 'main/res/values/styles.xml'), 'item').find(
+      ({ attribs, parent }) =>
+        parent.attribs.name === 'AppTheme' && attribs.name === 'android:useBoundsForWidth',
+    );
+    expect(DomUtils.textContent(item)).toBe('false');
+  });
+
   test('the bundled serif is one family with two weights', () => {
     const fonts = readElements(join(ANDROID_DIRECTORY, 'main/res/font/xml_gowun_batang.xml'), 'font');
     expect(fonts.map(({ attribs }) => attribs['app:fontWeight'])).toEqual(['400', '700']);
