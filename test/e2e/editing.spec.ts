@@ -47,6 +47,15 @@ test('acceptance check 8: Save keeps the page with the fix, and the exported fil
   });
 });
 
+test('exports an edited book from the library', async ({ page }) => {
+  await launchWithTextBook(page, 'Harbour.txt', NOVEL);
+  await editPage(page, 'lighthuose', 'lighthouse');
+  await pressBarButton(page, 'Back');
+
+  await getButton(page, 'Options for Harbour').click();
+  expect((await readExportedFile(page)).text).toBe(NOVEL.replace('lighthuose', 'lighthouse'));
+});
+
 test('edits the text in view in scroll mode, and stays there', async ({ page }) => {
   await launchWithTextBook(page, 'Harbour.txt', NOVEL);
   await turnPage(page);

@@ -1,3 +1,4 @@
+import { toChapterTitle } from '../chapters/chapter-title';
 import { OBJECT_PLACEHOLDER } from '../formatting';
 import type { OffsetRange } from '../positions';
 import { foldCase } from '../search/case-folding';
@@ -73,5 +74,5 @@ function readWorkingLine({ edits, text }: EditedSection, originalLine: OffsetRan
 }
 
 function toTitleText(line: string): string {
-  return line.trim().slice(0, MAX_TITLE_LENGTH).replace(/\s+/g, ' ');
+  return toChapterTitle(line.trim().slice(0, MAX_TITLE_LENGTH));
 }
