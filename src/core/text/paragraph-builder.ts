@@ -26,7 +26,8 @@ export function buildParagraphs(
   { joinLines, joinProfile }: ParagraphOptions,
 ): Paragraph[] {
   const text = workingText.text.replace(CONTROL_CHARACTER_PATTERN, ' ');
-  const lines = splitSourceLines(text);
+  // Plain text copied from a web page can have a no-break space between all its words, and would not wrap.
+  const lines = splitSourceLines(joinProfile ? text.replaceAll('\u00A0', ' ') : text);
   const chapterLines = findChapterLines(lines, chapterOffsets);
   const previousLine = splitSourceLines(source.previousLine ?? '')[0];
   const groups = joinProfile

@@ -47,7 +47,7 @@ describe('chapter offsets', () => {
 });
 
 describe('a scan of several steps', () => {
-  const titles = Array.from({ length: 3000 }, (_, index) => String(index + 1));
+  const titles = Array.from({ length: 4000 }, (_, index) => String(index + 1));
 
   test('lists each heading once', async () => {
     expect((await scanAllChapters(createSource(titles))).map(({ title }) => title)).toEqual(titles);

@@ -57,6 +57,10 @@ describe('plain text', () => {
     });
   });
 
+  test('no-break spaces from a web page become spaces, so that the text wraps', () => {
+    expect(buildPlainParagraphs('a\u00A0b')[0]!.text).toBe('a b');
+  });
+
   test('every character is shown once, at its own position', () => {
     const tokens = [
       'word',

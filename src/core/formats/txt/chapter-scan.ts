@@ -11,7 +11,7 @@ import type { TxtSections } from './txt-sections';
 
 /** A step ends at the first of these limits. Most books fit in one step, and so are judged as a whole. */
 const MAX_STEP_SECTION_COUNT = 64;
-const MAX_STEP_CANDIDATE_COUNT = 1500;
+const MAX_STEP_CANDIDATE_COUNT = 600;
 /** Bounds the work for a section that is no prose, such as a column of numbers. */
 const MAX_SECTION_LINE_COUNT = 10_000;
 const MAX_GUESSED_LINE_COUNT = 1000;

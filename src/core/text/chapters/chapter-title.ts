@@ -1,7 +1,10 @@
-/** Returns a heading line without its padding: runs of spaces, and the long rules that some sites add. */
+/** The long rules that some sites add, and Aozora Bunko's layout notes. */
+const PADDING_PATTERN = /[=_*~━─―-]{8,}|［＃[^］]*］/g;
+
+/** Returns a heading line without its padding and its runs of spaces. */
 export function toChapterTitle(line: string): string {
   return line
-    .replace(/[=_*~━─―-]{8,}/g, ' ')
+    .replace(PADDING_PATTERN, ' ')
     .replace(/\s{2,}|\t/g, ' ')
     .trim();
 }

@@ -1,5 +1,10 @@
 import { isHangulSyllable } from '../characters';
-import { endsWithClosingPunctuation, isDivider, startsWithUpperCase } from './line-features';
+import {
+  endsWithClosingPunctuation,
+  isDivider,
+  startsWithLowerCase,
+  startsWithUpperCase,
+} from './line-features';
 import { splitSourceLines, type SourceLine } from './source-lines';
 
 const WRAP_LENGTH_RANGE = { min: 16, max: 200 };
@@ -57,9 +62,11 @@ function measureWrap(pairs: readonly LinePair[]): WrapProfile | null {
   const lineLength = getWeightedMedianLength(unfinishedPairs);
   if (lineLength < WRAP_LENGTH_RANGE.min || lineLength > WRAP_LENGTH_RANGE.max) return null;
 
-  const wrappedPairs = unfinishedPairs.filter(
-    ({ line }) => Math.abs(line.text.length - lineLength) <= lineLength * WRAP_LENGTH_TOLERANCE,
-  );
+  const wrappedPairs = unfinishedPairs.filter(({ line, next }) => {
+    // A lower-case continuation is evidence enough to allow for a ragged margin.
+    const tolerance = startsWithLowerCase(next.text) ? 2 * WRAP_LENGTH_TOLERANCE : WRAP_LENGTH_TOLERANCE;
+    return Math.abs(line.text.length - lineLength) <= lineLength * tolerance;
+  });
   const wrappedLength = sumLineLengths(wrappedPairs);
   const overlongLength = sumLineLengths(pairs.filter(({ line }) => line.text.length > lineLength * 1.4));
   const hasMargin =

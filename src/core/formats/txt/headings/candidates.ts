@@ -16,7 +16,8 @@ type SectionExtent = Pick<SourceSection, 'baseOffset' | 'startProgress' | 'endPr
 
 /** Returns null if `line` cannot be a heading. */
 export function createCandidate(line: ScannedLine, section: SectionExtent): HeadingCandidate | null {
-  const form = parseHeadingForm(line.text);
+  const title = toChapterTitle(line.text);
+  const form = parseHeadingForm(title);
   if (!form) return null;
   const context = line.readContext();
   const isWrapped = isInWrappedSentence(line.text, context);
@@ -27,7 +28,7 @@ export function createCandidate(line: ScannedLine, section: SectionExtent): Head
   return {
     ...form,
     strength: isWrapped ? 'weak' : form.strength,
-    title: toChapterTitle(line.text),
+    title,
     offset,
     nextTextOffset: offset + line.text.length + whiteSpaceLength,
     progress: section.startProgress + context.sectionFraction * (section.endProgress - section.startProgress),

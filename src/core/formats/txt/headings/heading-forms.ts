@@ -7,8 +7,6 @@ const MAX_STRONG_LENGTH = 40;
 const ORNAMENTS = '\\s=*_~+|■□◆◇◈▣●○◎★☆▶▷◀◁※§━─―—–\\-';
 const LEADING_DECORATION_PATTERN = new RegExp(`^(?:[[(<{〈《「『【〔${ORNAMENTS}]|#(?! ?\\d))+`);
 const TRAILING_DECORATION_PATTERN = new RegExp(`[\\])>}〉》】〕#${ORNAMENTS}]+$`);
-/** Aozora Bunko's layout notes. */
-const ANNOTATION_PATTERN = /［＃[^］]*］/g;
 
 const PROSE_END_PATTERN = /[\p{L}\d][.!?,。、]+["”'’」』]?$|["”,]$/u;
 const SEPARATOR_START_PATTERN = /^\s*(?:$|[^\s\p{L}\d,])/u;
@@ -43,7 +41,6 @@ const TITLED_NAME_PATTERN = /^[^"“'‘]{1,24}[ [(<-](?:(프롤로그)|(에필�
 /** Returns null unless the trimmed `line` has the form of a heading. */
 export function parseHeadingForm(line: string): HeadingForm | null {
   const text = line
-    .replace(ANNOTATION_PATTERN, '')
     .normalize('NFKC')
     .replace(/[\s\u200B]+/g, ' ')
     .replace(LEADING_DECORATION_PATTERN, '')

@@ -5,8 +5,9 @@ import { SelectedHeadings, type Neighbours } from './selected-headings';
 
 const MIN_SERIES_LENGTHS = { medium: 2, weak: 3 };
 const MIN_CHAPTER_LENGTH = 40;
-/** A series with shorter chapters is a list of paragraphs, unless it covers MIN_COVERAGE of the text. */
+/** A series with shorter chapters is a list of paragraphs, unless it is very long or covers much of the text. */
 const USUAL_MIN_CHAPTER_LENGTH = 1000;
+const MAX_LIST_LENGTH = 50;
 const MIN_COVERAGE = 0.3;
 /** The numbered sections of one chapter are seldom as many. */
 const MIN_RESTARTED_SERIES_LENGTH = 10;
@@ -95,7 +96,9 @@ function isChapterSeries({ members, first, last }: Series, minLength: number, te
   const spanLength = last.offset - first.offset;
   return (
     countSteps(members, (earlier, later) => later.number === earlier.number + 1) >= stepCount / 2 &&
-    (spanLength >= stepCount * USUAL_MIN_CHAPTER_LENGTH || spanLength >= textLength * MIN_COVERAGE)
+    (members.length > MAX_LIST_LENGTH ||
+      spanLength >= stepCount * USUAL_MIN_CHAPTER_LENGTH ||
+      spanLength >= textLength * MIN_COVERAGE)
   );
 }
 

@@ -44,18 +44,18 @@ function removeUnbrokenLists(candidates: readonly HeadingCandidate[]): HeadingCa
 function removeRepeatedLists(candidates: readonly HeadingCandidate[]): HeadingCandidate[] {
   const lastOffsetByKey = new Map(candidates.map((candidate) => [getEntryKey(candidate), candidate.offset]));
   const getLastOffset = (entry: HeadingCandidate) => lastOffsetByKey.get(getEntryKey(entry)) ?? entry.offset;
+  const isRecurring = (entry: HeadingCandidate) => getLastOffset(entry) > entry.offset;
   return splitIntoRuns(candidates, MAX_ENTRY_TEXT_LENGTH).flatMap((run) => {
     const listStyles = findListStyles(run);
     if (listStyles.size === 0) return run;
-    const recurringEntries = run.filter((entry) => getLastOffset(entry) > entry.offset);
+    const recurringEntries = run.filter(isRecurring);
     const isContentsList =
       recurringEntries.length >= run.length / 3 &&
       getSpan(recurringEntries.map(getLastOffset)) >
         MIN_SPAN_RATIO * getSpan(recurringEntries.map(({ offset }) => offset));
     if (!isContentsList) return run;
     const headings = findHeadingsAfterList(run);
-    const isListEntry = (entry: HeadingCandidate) =>
-      listStyles.has(entry.style) || recurringEntries.includes(entry);
+    const isListEntry = (entry: HeadingCandidate) => listStyles.has(entry.style) || isRecurring(entry);
     return run.filter((entry) => headings.includes(entry) || !isListEntry(entry));
   });
 }
