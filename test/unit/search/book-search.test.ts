@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 
+import { SECTION_BYTES } from '../../../src/core/formats/txt/section-cut';
 import { createEpub } from '../../fixtures/epub';
 import { generateNovel } from '../../fixtures/novels';
 import { openEditableBook } from '../../support/editing';
@@ -22,6 +23,13 @@ test('finds edited text in place of the original', async () => {
   const book = await openEditableBook(TEXT);
   await book.editPage((text) => text.replace('gulls', 'terns'));
   expect([(await book.findAll('tern')).matchCount, (await book.findAll('gull')).matchCount]).toEqual([1, 2]);
+});
+
+test('finds a phrase across a section edge whose line break was deleted', async () => {
+  const book = await openEditableBook(`${'-'.repeat(SECTION_BYTES)} grey\n\nsea`);
+  const range = { start: { sectionIndex: 0, offset: SECTION_BYTES }, end: { sectionIndex: 1, offset: 4 } };
+  await book.editPage((text) => text.replace('\n\n', ' '), range);
+  expect((await book.findAll('grey sea')).matchCount).toBe(1);
 });
 
 test('finds a word across the emphasis of an EPUB', async () => {

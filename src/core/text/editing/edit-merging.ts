@@ -8,6 +8,7 @@ import {
   type SectionEdit,
   type TextChange,
 } from '../working-text';
+import { locateOffset } from './edit-lookup';
 
 export interface MergedEdit<Edit> extends SectionEdit {
   /** The existing edits that this one replaces. Its range contains theirs. */
@@ -67,7 +68,8 @@ export function remapOffset(
 ): OriginalOffset {
   const { previousEdits, nextEdits, changes, isRevert } = transition;
   const { offset, replacementOffset } = position;
-  if (isRevert && replacementOffset === 0) return position;
+  const isOnOriginalText = replacementOffset === 0 && locateOffset(nextEdits, offset).edit === null;
+  if (isRevert && isOnOriginalText) return position;
 
   const previousOffset = toWorkingOffset(previousEdits, offset, replacementOffset);
   const insertion = changes.find(({ start, end }) => start === previousOffset && end === previousOffset);

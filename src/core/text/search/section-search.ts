@@ -42,7 +42,7 @@ export async function* searchSections(
   let startOffset = 0;
   for await (const [section, nextSection] of pairWithNext(streamSections(book))) {
     await checkpoint();
-    const continuation = nextSection && canContinueMatch(pattern, nextSection) ? nextSection : null;
+    const continuation = nextSection && canContinueMatch(book, pattern, nextSection) ? nextSection : null;
     let matchCount = startOffset === 0 ? countEncodedMatches(section, continuation) : null;
     let overflowLength = 0;
     if (matchCount === null) {
@@ -98,9 +98,11 @@ function createEncodedMatchCounter(
   };
 }
 
-function canContinueMatch({ spellings, joinProfile }: SearchPattern, { boundary }: StreamedSection): boolean {
-  const canSpanLines = joinProfile !== null && spellings.some((terms) => terms.length > 1);
-  return boundary === 'inline' || (boundary === 'line' && canSpanLines);
+function canContinueMatch(book: EditedBook, pattern: SearchPattern, nextSection: StreamedSection): boolean {
+  if (nextSection.boundary !== 'line') return nextSection.boundary === 'inline';
+  const canSpanLines = pattern.joinProfile !== null && pattern.spellings.some((terms) => terms.length > 1);
+  // An edit may have deleted the line break that ended the previous section.
+  return canSpanLines || book.editedSectionIndexes.has(nextSection.index - 1);
 }
 
 async function* pairWithNext<Item>(items: AsyncIterable<Item>): AsyncGenerator<[Item, Item | null], void> {
