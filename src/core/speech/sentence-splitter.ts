@@ -48,6 +48,7 @@ export function hasLetterOrDigit(text: string): boolean {
 function isSentenceEnd(textBefore: string, marks: string, textAfter: string): boolean {
   if (!hasLetterOrDigit(textBefore)) return false;
   if (FULL_WIDTH_MARK_PATTERN.test(marks)) return true;
+  if (/[”’」』]$/.test(marks) && /^[“‘「『]/.test(textAfter)) return true;
   if (/^\S/.test(textAfter)) {
     // Korean files often omit the space between sentences. After a quote, a particle continues the sentence.
     return (

@@ -42,6 +42,10 @@ test('Korean and Japanese sentences split without a space between them', () => {
   expect(splitText('雨だ。「行こう！」彼は言った。')).toEqual(['雨だ。', '「行こう！」', '彼は言った。']);
 });
 
+test('two quotations split without a space between them', () => {
+  expect(splitText('“가자.”“그래.”')).toEqual(['“가자.”', '“그래.”']);
+});
+
 test('text without end marks is cut between words', () => {
   const text = 'harbour '.repeat(400).trim();
   const parts = splitText(text);

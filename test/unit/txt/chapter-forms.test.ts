@@ -56,6 +56,16 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
       '1부 %화',
       '0000% 1장. 폭풍',
     ],
+    ...[
+      '%회차',
+      '%일째',
+      '%번째 이야기',
+      '제%과 폭풍',
+      '1-%. 폭풍',
+      'S#%. 등대',
+      '등대지기%',
+      '4번 타자 <%>',
+    ],
   ])('lists headings such as "%s"', async (template) => {
     const titles = createSeries(template);
     expect(await listTitles(createBook(titles), encoding)).toEqual(titles);
@@ -80,6 +90,12 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
     ['numbering that restarts', createSeries('%', [1, 2, 3, 4, 1, 2, 3, 1, 2])],
     ['numbering that skips and repeats', createSeries('등대지기 %화', [1, 2, 3, 5, 6, 6, 7])],
     ['numbering that changes style', ['1화', '2화', '3. 안개', '등대지기 4화', '#5', '6화', '7', '8']],
+    ['full-width digits before a sentence', createSeries('%화. 그가 돌아왔다.', [...'１２３'])],
+    ['native Korean ordinals', createSeries('% 번째 이야기', ['아홉', '열', '열한', '열두'])],
+    ['spaced and final section names', ['프 롤 로 그', '1화', '2화', '최종화']],
+    ['numbers above 99 in brackets', createSeries('등대지기 (%)', [99, 100, 101])],
+    ['chapters in parts', ['1. 폭풍 (1)', '1. 폭풍 (2)', '1. 폭풍 (3)', '2. 귀환 (1)', '2. 귀환 (2)']],
+    ['titles that each have their own numbering', ['폭풍 1', '폭풍 2', '폭풍 3', '귀환 1', '귀환 2']],
     ['the only episode of a file', ['바다의 등대지기 57화']],
     ['a heading of more than 40 characters', ['1화', `2화 ${'아주 긴 제목 '.repeat(6)}하나`, '3화']],
   ])('lists %s', async (_, titles) => {
@@ -112,6 +128,8 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
     ...[
       '[사용 횟수: 1회]',
       '[1회 사용 가능]',
+      '2화 오타 수정했습니다',
+      '외전 보고 싶으시면 댓글 주세요',
       '그는 카드를 2장 뽑았고',
       '1. 밧줄\n2. 지도\n3. 나침반',
       '1. 밧줄\n\n2. 지도',
@@ -156,6 +174,23 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
     expect(await listTitles(createBook(titles).replaceAll('\n\n', '\r\n'), encoding)).toEqual(titles);
   });
 
+  test.each(['%. 폭풍', `0000% 폭풍 ${'='.repeat(25)}`])(
+    'finds "%s" below a note without a final mark',
+    async (template) => {
+      const blocks = createSeries(`오늘도 끝까지 읽어 주신 모든 분께 진심으로 감사드립니다 ^^\n${template}`);
+      expect(await listTitles(createBook(blocks), encoding)).toHaveLength(4);
+    },
+  );
+
+  test('keeps numbered titles around stray lines that name distant episodes', async () => {
+    const titles = createSeries(
+      '%. 폭풍',
+      Array.from({ length: 12 }, (_, index) => index + 1),
+    );
+    const blocks = [...titles.slice(0, 2), '2화 수정 공지', ...titles.slice(2), '12화 수정 공지'];
+    expect(await listTitles(createBook(blocks), encoding)).toEqual(expect.arrayContaining(titles));
+  });
+
   test('finds the other chapters around a very long one', async () => {
     const text = createBook(['1', '2', ...Array<string>(150).fill(''), '3', '4']);
     expect(await listTitles(text, encoding)).toEqual(['1', '2', '3', '4']);
@@ -170,6 +205,15 @@ describe('in other languages', () => {
     [createSeries('%. THE STORM', ['I', 'II', 'III', 'IV'])],
     [createSeries('STAVE %: A GHOST', ['ONE', 'TWO', 'THREE'])],
     [createSeries('Day %')],
+    [['ACT I', 'SCENE I. A harbour.', 'SCENE II. The same.', 'ACT II', 'SCENE I. A boat.']],
+    [['THE PREFACE', 'THE FIRST BOOK', 'CHAPTER I.', 'CHAPTER THE LAST', 'CONCLUSION']],
+    [createSeries('% THE STORM', ['I', 'II', 'III'])],
+    [createSeries('%—The Storm', ['I', 'II', 'III'])],
+    [createSeries('The % Night', ['First', 'Second', 'Third'])],
+    [createSeries('The Keeper - Chapter %: Fog')],
+    ...['卷之% 风浪', '第%夜', 'その%', '% 嵐の夜'].map((template) => [
+      createSeries(template, [...'一二三']),
+    ]),
     [['One', 'Two', 'Three']],
     [createSeries('第%回　风浪起', ['一', '二', '一百十九', '一百二十'])],
     [['楔子', '第一章风浪', '第二章归来', '番外']],
@@ -197,6 +241,23 @@ describe('in other languages', () => {
     const titles = createSeries('Chapter %');
     const contents = titles.map((title) => `${title}\nIn which the keeper waits.`).join('\n\n');
     expect(await listTitles(wrapLines(createBook([contents, ...titles], 'en'), 70))).toEqual(titles);
+  });
+
+  test('does not list a contents list in another style than the headings', async () => {
+    const titles = ['I', 'II', 'III', 'IV'];
+    const contents = createSeries('Chapter %\nThe Storm', titles).join('\n\n');
+    expect(await listTitles(createBook([contents, ...titles], 'en'))).toEqual(titles);
+  });
+
+  test('does not list the sections of a Project Gutenberg licence', async () => {
+    expect(await listTitles(createBook(createSeries('Section %. About Project Gutenberg'), 'en'))).toEqual(
+      [],
+    );
+  });
+
+  test('does not list a section name that is the title of a numbered chapter', async () => {
+    const text = createBook(['Chapter 1\nIntroduction', 'Chapter 2\nConclusion'], 'en');
+    expect(await listTitles(text)).toEqual(['Chapter 1', 'Chapter 2']);
   });
 
   test('lists chapters of a single word each', async () => {

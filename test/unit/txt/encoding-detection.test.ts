@@ -3,7 +3,8 @@ import { describe, expect, test } from '@jest/globals';
 import { TEXT_ENCODINGS } from '../../../src/core/book';
 import { createMemorySource } from '../../../src/core/files/byte-sources';
 import { decodeText, isMisdecodedText } from '../../../src/core/formats/txt/decoding';
-import { detectEncoding } from '../../../src/core/formats/txt/encoding-detection';
+import { detectSampleEncoding } from '../../../src/core/formats/txt/encoding-detection';
+import { readFileSamples } from '../../../src/core/formats/txt/file-samples';
 import type { ByteSource } from '../../../src/core/ports/files';
 import { detectLanguage } from '../../../src/core/text/language';
 import { analyzeTxtBook } from '../../../src/library/formats/txt-book';
@@ -14,8 +15,8 @@ import { createRepeatingFile } from '../../support/txt-source';
 
 const ASCII_LINE = 'The keeper watched the water all night.\n';
 
-function detectBytesEncoding(bytes: Uint8Array) {
-  return detectEncoding(createMemorySource(bytes));
+async function detectBytesEncoding(bytes: Uint8Array) {
+  return detectSampleEncoding(await readFileSamples(createMemorySource(bytes)));
 }
 
 async function analyzeFile(file: ByteSource) {
@@ -45,12 +46,26 @@ describe('encoding detection', () => {
   );
 
   test.each(['cp949', 'windows-1252'] as const)(
-    'finds one %s line in the middle of 200 KB of ASCII',
+    'finds one %s line in the middle of 6 MB of ASCII',
     async (encoding) => {
-      const text = ASCII_LINE.repeat(2500) + SAMPLE_TEXTS[encoding] + ASCII_LINE.repeat(2500);
+      const text = ASCII_LINE.repeat(75_000) + SAMPLE_TEXTS[encoding] + ASCII_LINE.repeat(75_000);
       expect(await detectBytesEncoding(encodeText(text, encoding))).toBe(encoding);
     },
   );
+
+  test.each([
+    ['cp949', '“I don’t know,” said the keeper, and he went down to the harbour.'],
+    ['shift_jis', '船は戻らなかった。'],
+    ['euc-jp', '船は戻らなかった。'],
+    ['gb18030', '他的船没有回来。'],
+    ['big5', '他的船沒有回來。'],
+    ['windows-1251', 'Лодка пропала'],
+    ['windows-1252', 'A embarcação'],
+    ['utf-16le', SAMPLE_TEXTS.shift_jis],
+    ['utf-16be', SAMPLE_TEXTS.big5],
+  ] as const)('recognises %s in "%s"', async (encoding, text) => {
+    expect(await detectBytesEncoding(encodeText(text, encoding))).toBe(encoding);
+  });
 
   test('keeps the damage in a UTF-8 file local', async () => {
     const text = generateNovel();
@@ -106,9 +121,9 @@ describe('TXT analysis', () => {
   });
 
   test.each([SAMPLE_TEXTS.cp949, ASCII_LINE])(
-    'reads as much of 500 MB as of 5 MB, for sample %#',
+    'reads as much of 500 MB as of 10 MB, for sample %#',
     async (line) => {
-      const smallFile = createRepeatingFile(encodeText(line, 'cp949'), 5_000_000);
+      const smallFile = createRepeatingFile(encodeText(line, 'cp949'), 10_000_000);
       const largeFile = createRepeatingFile(encodeText(line, 'cp949'), 500_000_000);
       await Promise.all([analyzeFile(smallFile), analyzeFile(largeFile)]);
       expect(largeFile.readLengths).toEqual(smallFile.readLengths);

@@ -59,6 +59,12 @@ describe('joining restores every paragraph of', () => {
   });
 });
 
+test('joining restores most words of Korean whose line ends split words and drop spaces', () => {
+  const text = KOREAN_PARAGRAPHS.join('\n\n').replace(/(.{39}[가-힣]) ?(?=[가-힣])/g, '$1\n');
+  const restoredParagraphs = joinText(text).filter((paragraph) => KOREAN_PARAGRAPHS.includes(paragraph));
+  expect(restoredParagraphs.length / KOREAN_PARAGRAPHS.length).toBeGreaterThan(0.95);
+});
+
 describe('in a hard-wrapped file', () => {
   test.each([
     ['verse', VERSE_LINES],

@@ -3,7 +3,8 @@ import type { ByteSource } from '../../ports/files';
 
 const SAMPLE_COUNT = 12;
 const SAMPLE_BYTES = 4096;
-const NON_ASCII_SEARCH_BYTES = 2 * 1024 * 1024;
+/** More than the longest novels have. */
+const NON_ASCII_SEARCH_BYTES = 8 * 1024 * 1024;
 const SEARCH_CHUNK_BYTES = 256 * 1024;
 
 /**

@@ -2,15 +2,19 @@ import { isHangulSyllable } from '../characters';
 import {
   endsWithClosingPunctuation,
   isDivider,
+  startsWithKoreanSuffix,
   startsWithLowerCase,
   startsWithUpperCase,
 } from './line-features';
 import { splitSourceLines, type SourceLine } from './source-lines';
+import { measureSyllableSpacing, type SyllableSpacing } from './syllable-spacing';
 
 const WRAP_LENGTH_RANGE = { min: 16, max: 200 };
 /** Word lengths, and the mix of narrow and wide characters, vary the length of full lines by this much. */
 const WRAP_LENGTH_TOLERANCE = 0.2;
 const MIN_FULL_LINE_RATIO = 0.75;
+/** About 12% of lines start with a suffix if they break inside words, and none if they do not. */
+const MIN_SUFFIX_LINE_SHARE = 0.04;
 
 export interface WrapProfile {
   /** The typical length of a line that reaches the margin. */
@@ -21,6 +25,8 @@ export interface WrapProfile {
   marksParagraphs: boolean;
   /** Whether lines break inside Korean words, and keep the space where they break between words. */
   splitsWords: boolean;
+  /** Set if lines break inside Korean words, and drop the space where they break between words. */
+  syllableSpacing?: SyllableSpacing;
 }
 
 /** How the lines of a TXT file are laid out. Measured once, from samples, and stored with the book. */
@@ -81,11 +87,18 @@ function measureWrap(pairs: readonly LinePair[]): WrapProfile | null {
   const isMarked = ({ next }: LinePair) => next.blankLinesBefore > 0 || next.indent > continuationIndent;
   const hangulPairs = wrappedPairs.filter(({ next }) => isHangulSyllable(next.text.charCodeAt(0)));
   const trailingSpaceShare = getShare(hangulPairs, ({ line }) => line.hasTrailingSpace);
+  const splitsWords = trailingSpaceShare >= 0.15 && trailingSpaceShare <= 0.75;
+  const dropsSpaces =
+    !splitsWords &&
+    getShare(hangulPairs, ({ next }) => startsWithKoreanSuffix(next.text)) >= MIN_SUFFIX_LINE_SHARE;
   return {
     lineLength,
     continuationIndent,
     marksParagraphs: getShare(listParagraphEnds(pairs, lineLength), isMarked) >= 0.8,
-    splitsWords: trailingSpaceShare >= 0.15 && trailingSpaceShare <= 0.75,
+    splitsWords,
+    ...(dropsSpaces && {
+      syllableSpacing: measureSyllableSpacing(pairs.map(({ line }) => line.text).join('\n')),
+    }),
   };
 }
 

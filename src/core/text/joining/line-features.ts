@@ -1,8 +1,13 @@
+import { isHangulSyllable } from '../characters';
+
 // These run for every line of a section, so each checks one character before it tries a regular expression.
 
 const CLOSING_PUNCTUATION = '.!?"”\'’」』》〉»)]）】…⋯。！？．～~';
 const DIVIDER_SYMBOLS = '*＊=_~#+§•·※⁂─━═―—–－＝◆◇◈■□▣●○◎★☆♠♣♥♦❖✦✧▽▼△▲-';
 const DIVIDER_PATTERN = new RegExp(`^[\\s${DIVIDER_SYMBOLS}]+$`);
+/** Particles and verb endings, which never start a Korean word. */
+const KOREAN_SUFFIX_PATTERN =
+  /^(?:[었았였겠]|습니[다까]|(?:[는를을에며]|에[게서][는도]?|에[는도]|으로|면서)(?![가-힣])|니?다[.!?])/;
 
 export function endsWithClosingPunctuation(text: string): boolean {
   return CLOSING_PUNCTUATION.includes(text.charAt(text.length - 1));
@@ -21,6 +26,10 @@ export function startsWithUpperCase(text: string): boolean {
 export function startsWithLowerCase(text: string): boolean {
   const character = text.charAt(0);
   return character !== character.toUpperCase();
+}
+
+export function startsWithKoreanSuffix(text: string): boolean {
+  return isHangulSyllable(text.charCodeAt(0)) && KOREAN_SUFFIX_PATTERN.test(text);
 }
 
 /** Whether lines that end and start with these code units join without a space, as Chinese and Japanese do. */

@@ -4,17 +4,16 @@ import {
   endsWithClosingPunctuation,
   isDivider,
   joinsWithoutSpace,
+  startsWithKoreanSuffix,
   startsWithLowerCase,
   startsWithUpperCase,
 } from './line-features';
 import type { SourceLine } from './source-lines';
+import { isSpaceLikely } from './syllable-spacing';
 
 const MIN_MEDIAN_LENGTH_RATIO = 0.6;
 /** A longer line was never wrapped, even if it has only narrow characters in a file of wide ones. */
 const MAX_WRAPPED_LENGTH_RATIO = 2.2;
-/** Particles and verb endings, which never start a Korean word. */
-const KOREAN_SUFFIX_PATTERN =
-  /^(?:[었았였겠]|습니[다까]|(?:[는를을에며]|에[게서][는도]?|에[는도]|으로|면서)(?![가-힣])|니?다[.!?])/;
 
 /** Returns, for each of `lines`, whether it continues the paragraph of the line before it. */
 export function findContinuationLines(lines: readonly SourceLine[], profile: JoinProfile): boolean[] {
@@ -34,8 +33,10 @@ export function getJoinSeparator(line: SourceLine, next: SourceLine, { wrap }: J
   if (joinsWithoutSpace(lastCodeUnit, firstCodeUnit)) return '';
   if (!wrap || line.hasTrailingSpace || next.indent > wrap.continuationIndent) return ' ';
   if (wrap.splitsWords) return '';
-  const isBetweenSyllables = isHangulSyllable(lastCodeUnit) && isHangulSyllable(firstCodeUnit);
-  return isBetweenSyllables && KOREAN_SUFFIX_PATTERN.test(next.text) ? '' : ' ';
+  if (!isHangulSyllable(lastCodeUnit) || !isHangulSyllable(firstCodeUnit)) return ' ';
+  if (startsWithKoreanSuffix(next.text)) return '';
+  if (!wrap.syllableSpacing) return ' ';
+  return isSpaceLikely(wrap.syllableSpacing, line.text.slice(-1), next.text.charAt(0)) ? ' ' : '';
 }
 
 function continuesLine(line: SourceLine, next: SourceLine, profile: JoinProfile): boolean {

@@ -11,6 +11,7 @@ import type { LineContext, ScannedLine } from './line-scanning';
 
 /** A shorter line is not one that a margin ended. */
 const MIN_WRAPPED_LINE_LENGTH = 28;
+const PARAGRAPH_END_PATTERN = /(?:[.,;:。"”'’]\)?|[a-z][!?])$/;
 
 type SectionExtent = Pick<SourceSection, 'baseOffset' | 'startProgress' | 'endProgress'>;
 
@@ -20,7 +21,7 @@ export function createCandidate(line: ScannedLine, section: SectionExtent): Head
   const form = parseHeadingForm(title);
   if (!form) return null;
   const context = line.readContext();
-  const isWrapped = isInWrappedSentence(line.text, context);
+  const isWrapped = isInWrappedSentence(title, context);
   if (isWrapped && (form.strength === 'weak' || form.number === null)) return null;
 
   const offset = section.baseOffset + context.offset;
@@ -40,7 +41,8 @@ function isInWrappedSentence(text: string, { textBefore, textAfter }: LineContex
   const nextLine = textAfter.split('\n')[1]?.trim() ?? '';
   if (isUnfinishedLine(text) && startsWithLowerCase(nextLine) && /[a-z]{2} [a-z]+ [a-z]/.test(nextLine))
     return true;
-  return isUnfinishedLine(previousLine) && parseHeadingForm(previousLine) === null;
+  const canContinueSentence = text.length >= MIN_WRAPPED_LINE_LENGTH || PARAGRAPH_END_PATTERN.test(text);
+  return canContinueSentence && isUnfinishedLine(previousLine) && parseHeadingForm(previousLine) === null;
 }
 
 function isUnfinishedLine(text: string): boolean {

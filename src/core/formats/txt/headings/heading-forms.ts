@@ -1,6 +1,13 @@
 import type { HeadingForm, HeadingLevel } from './heading';
 import { parseNumberForm } from './number-forms';
-import { ARABIC_NUMERAL, CJK_NUMERAL, parseNumeral, ROMAN_NUMERAL, SPELLED_NUMERAL } from './numerals';
+import {
+  ARABIC_NUMERAL,
+  CJK_NUMERAL,
+  ORDINAL_NUMERAL,
+  parseNumeral,
+  ROMAN_NUMERAL,
+  SPELLED_NUMERAL,
+} from './numerals';
 
 const MAX_STRONG_LENGTH = 40;
 
@@ -8,7 +15,9 @@ const ORNAMENTS = '\\s=*_~+|■□◆◇◈▣●○◎★☆▶▷◀◁※§�
 const LEADING_DECORATION_PATTERN = new RegExp(`^(?:[[(<{〈《「『【〔${ORNAMENTS}]|#(?! ?\\d))+`);
 const TRAILING_DECORATION_PATTERN = new RegExp(`[\\])>}〉》】〕#${ORNAMENTS}]+$`);
 
-const PROSE_END_PATTERN = /[\p{L}\d][.!?,。、]+["”'’」』]?$|["”,]$/u;
+/** Includes the polite Korean endings, because authors' notes often have no final mark. */
+const PROSE_END_PATTERN =
+  /[\p{L}\d][.!?,。、]+["”'’」』]?$|["”,]$|(?:니다|[세어아해네게예에]요)[ ^;ㄱ-ㅣᄀ-ᇿ]*$/u;
 const SEPARATOR_START_PATTERN = /^\s*(?:$|[^\s\p{L}\d,])/u;
 const END_MARKER_PATTERN = /(?:^[^\p{L}\d]*|[>\])] ?)(?:끝|마침|계속|end)\.?$/iu;
 /** Marks dialogue, the range in "Title 1-200화", or a line with its own number, as in "007 제1장". */
@@ -22,21 +31,33 @@ const UNIT_PATTERN = new RegExp(
   'g',
 );
 const KEYWORD_PATTERN = new RegExp(
-  '^(chapter|chap|ch|part|book|volume|vol|letter|episode|ep|chapitre|kapitel|cap[ií]tulo|глава|часть|챕터|에피소드|파트)' +
+  '^(chapter|chap|ch|part|book|volume|vol|letter|act|scene|episode|ep|chapitre|kapitel|cap[ií]tulo|глава|часть|챕터|에피소드|파트)' +
     `(?:[ ._#-]*(${ARABIC_NUMERAL})|[ ._-]+(?:the )?(${ROMAN_NUMERAL}|${SPELLED_NUMERAL}))(?![a-z가-힣])(.*)`,
   'i',
 );
-const PART_KEYWORD_PATTERN = /^(?:[부권卷巻部篇막幕]|part|book|vol|часть|파트)/;
+/** "THE FIRST BOOK", which is read as "BOOK FIRST". */
+const ORDINAL_KEYWORD_PATTERN = new RegExp(
+  `^(?:the )?(${ORDINAL_NUMERAL}) (chapter|part|book|volume|act)(?= ?(?:$|[.:—–-]))`,
+  'i',
+);
+const PART_KEYWORD_PATTERN = /^(?:[부권卷巻部篇막幕]|part|book|vol|act|часть|파트)/;
 const EPISODE_KEYWORD_PATTERN = /^(?:[화話话절节節]|ep|에피소드)/;
 
 const OPENING_NAMES =
-  'prologue|prolog|preface|foreword|introduction|interlude|пролог|프롤로그|서장|서문|서막|막간|序章|楔子|プロローグ';
+  '(?:the )?(?:prologue|preface)|prolog|foreword|introduction|interlude|пролог|' +
+  '프롤로그|서장|서문|서막|막간|序[章文言幕]?|楔子|引子|プロローグ';
 const CLOSING_NAMES =
-  '(?:first |second )?epilogue|epilog|afterword|side story|bonus chapter|extra chapter|эпилог|에필로그|종장|외전|번외편|번외|특별편|후일담|(?:완결 )?후기|終章|终章|尾声|番外篇?|エピローグ';
+  '(?:the |first |second )?epilogue|epilog|afterword|conclusion|chapter the last|side story|(?:bonus|extra|final) chapter|эпилог|' +
+  '에필로그|종장|최종[화장회]|마지막 ?[화회]|외전|번외편|번외|특별편|후일담|(?:완결 )?후기|' +
+  '[終终]章|最終[章話回]|尾[声聲]|后记|後記|番外篇?[一二三四五六七八九十]*|エピローグ|あとがき';
 const NAMED_PATTERN = new RegExp(`^(?:(${OPENING_NAMES})|(${CLOSING_NAMES}))(?!\\p{L})(.*)`, 'iu');
 /** These are also common nouns: 서문 is a preface and a west gate. */
-const AMBIGUOUS_NAME_PATTERN = /^(?:서문|서막|막간|후기)$/;
+const AMBIGUOUS_NAME_PATTERN = /^(?:서문|서막|막간|후기|마지막.*|최종.|conclusion)$/i;
 const TITLED_NAME_PATTERN = /^[^"“'‘]{1,24}[ [(<-](?:(프롤로그)|(에필로그|외전))((?:\s*[^\s\p{L}].*)?)$/u;
+/** "프 롤 로 그". */
+const SPACED_LETTERS_PATTERN = /^(?:[가-힣一-鿿] )+[가-힣一-鿿]$/;
+/** The licence that ends each of this publisher's texts has numbered sections. */
+const LICENCE_PUBLISHER = 'Project Gutenberg';
 
 /** Returns null unless the trimmed `line` has the form of a heading. */
 export function parseHeadingForm(line: string): HeadingForm | null {
@@ -45,7 +66,7 @@ export function parseHeadingForm(line: string): HeadingForm | null {
     .replace(/[\s\u200B]+/g, ' ')
     .replace(LEADING_DECORATION_PATTERN, '')
     .replace(TRAILING_DECORATION_PATTERN, '');
-  if (END_MARKER_PATTERN.test(text)) return null;
+  if (END_MARKER_PATTERN.test(text) || text.includes(LICENCE_PUBLISHER)) return null;
   const form = parseKeywordForm(text) ?? parseUnitForm(text) ?? parseNamedForm(text) ?? parseNumberForm(text);
   return form?.strength === 'strong' && text.length > MAX_STRONG_LENGTH
     ? { ...form, strength: 'medium' }
@@ -54,7 +75,8 @@ export function parseHeadingForm(line: string): HeadingForm | null {
 
 /** "Chapter 3", "BOOK THE FIRST", "chapter.001". */
 function parseKeywordForm(text: string): HeadingForm | null {
-  const [, keyword, arabicNumeral, otherNumeral = '', rest = ''] = KEYWORD_PATTERN.exec(text) ?? [];
+  const match = KEYWORD_PATTERN.exec(text.replace(ORDINAL_KEYWORD_PATTERN, '$2 $1'));
+  const [, keyword, arabicNumeral, otherNumeral = '', rest = ''] = match ?? [];
   if (keyword === undefined || END_MARKER_PATTERN.test(rest)) return null;
   const isSentence = !SEPARATOR_START_PATTERN.test(rest) && PROSE_END_PATTERN.test(rest);
   const continuesInLowerCase = /^,? [a-z]/.test(rest);
@@ -106,7 +128,9 @@ function getUnitStrength(numberedUnit: string, rest: string): HeadingForm['stren
 
 /** "Prologue", "외전 - Title", "Title 에필로그". */
 function parseNamedForm(text: string): HeadingForm | null {
-  const match = NAMED_PATTERN.exec(text) ?? TITLED_NAME_PATTERN.exec(text);
+  const match =
+    NAMED_PATTERN.exec(SPACED_LETTERS_PATTERN.test(text) ? text.replaceAll(' ', '') : text) ??
+    TITLED_NAME_PATTERN.exec(text);
   if (!match) return null;
   const [, openingName, closingName = '', rest = ''] = match;
   const name = openingName ?? closingName;

@@ -1,6 +1,6 @@
-import { getTextLengthBetween, type HeadingCandidate } from './heading';
+import { getTextLengthBetween, WORD_STYLE_PREFIX, type HeadingCandidate } from './heading';
 import { mergeDoubledHeadings, removeListEntries } from './list-removal';
-import { findRisingSeries, type NumberedCandidate } from './rising-series';
+import { findRisingSeries, isSuccessor, type NumberedCandidate } from './rising-series';
 import { SelectedHeadings, type Neighbours } from './selected-headings';
 
 const MIN_SERIES_LENGTHS = { medium: 2, weak: 3 };
@@ -11,6 +11,8 @@ const MAX_LIST_LENGTH = 50;
 const MIN_COVERAGE = 0.3;
 /** The numbered sections of one chapter are seldom as many. */
 const MIN_RESTARTED_SERIES_LENGTH = 10;
+/** Headings whose numbers are further apart may be stray lines, such as notes that name an episode. */
+const MAX_ENCLOSING_STEP = 2;
 
 interface Series {
   members: readonly NumberedCandidate[];
@@ -47,7 +49,14 @@ export function selectHeadings(
   const headings = candidates.filter(
     (candidate) => candidate.strength === 'strong' || selection.has(candidate),
   );
-  return headings.length > 0 ? headings : candidates.filter(isSingleEpisodeTitle);
+  if (headings.length === 0) return candidates.filter(isSingleEpisodeTitle);
+  return headings.filter((heading, index) => !isSubtitle(heading, headings[index - 1]));
+}
+
+/** "Conclusion" directly below "Chapter 9" is the title of that chapter. */
+function isSubtitle(heading: HeadingCandidate, previous: HeadingCandidate | undefined): boolean {
+  const followsChapter = previous?.level === 'chapter' || previous?.level === 'episode';
+  return followsChapter && heading.number === null && getTextLengthBetween(previous, heading) <= 0;
 }
 
 /** Serials are also saved as one file for each episode. */
@@ -84,10 +93,13 @@ function continuesNumbering({ first, last }: Series, { previous, next }: Neighbo
 }
 
 /** Whether the series starts again at 1, in a selected style, outside any selected series. */
-function restartsNumbering({ first }: Series, { previous, next }: Neighbours): boolean {
+function restartsNumbering({ members, first }: Series, { previous, next }: Neighbours): boolean {
   const neighbour = previous ?? next;
   const isSameForm = neighbour?.style === first.style && neighbour.strength === first.strength;
-  return first.number === 1 && isSameForm && (next?.number ?? 1) === 1;
+  // "Storm 1" to "Storm 3", and then "Fog 1" and "Fog 2".
+  const isNextTitle =
+    members.length > 1 && [first, neighbour].every((heading) => heading?.style.startsWith(WORD_STYLE_PREFIX));
+  return first.number === 1 && (isSameForm || isNextTitle) && (next?.number ?? 1) === 1;
 }
 
 function isChapterSeries({ members, first, last }: Series, minLength: number, textLength: number): boolean {
@@ -95,7 +107,7 @@ function isChapterSeries({ members, first, last }: Series, minLength: number, te
   const stepCount = members.length - 1;
   const spanLength = last.offset - first.offset;
   return (
-    countSteps(members, (earlier, later) => later.number === earlier.number + 1) >= stepCount / 2 &&
+    countSteps(members, isSuccessor) >= stepCount / 2 &&
     (members.length > MAX_LIST_LENGTH ||
       spanLength >= stepCount * USUAL_MIN_CHAPTER_LENGTH ||
       spanLength >= textLength * MIN_COVERAGE)
@@ -115,7 +127,7 @@ function isInsideChapters({ members, first }: Series, selection: SelectedHeading
   const insideMembers = members.filter((member) => {
     const { previous, next } = selection.findNeighbours(member);
     if (!previous) return false;
-    if (next && next.number > previous.number)
+    if (next && next.number > previous.number && next.number <= previous.number + MAX_ENCLOSING_STEP)
       return first.number <= previous.number || member.number >= next.number;
     const startsNewNumbering = previous.style === member.style || first.number > previous.number;
     return !startsNewNumbering && members.length < MIN_RESTARTED_SERIES_LENGTH;

@@ -25,6 +25,8 @@ export interface HeadingCandidate extends HeadingForm {
 
 /** The style of "Title (2)", where the number counts the episodes of one title. */
 export const ARC_STYLE = 'arc';
+/** Starts the style of headings such as "Stave 2", which have a word in common. */
+export const WORD_STYLE_PREFIX = 'word:';
 
 /** The number of characters between two candidates. It is an overestimate across a section edge. */
 export function getTextLengthBetween(earlier: HeadingCandidate, later: HeadingCandidate): number {

@@ -5,9 +5,9 @@ const MAX_UNNUMBERED_TITLE_LENGTH = 24;
 
 const SENTENCE_ENDS = '.!?,"”\'’…。！？，、';
 /** Start the headings that need no digit and may end like a sentence, as "CHAPTER I." does. */
-const KEYWORD_INITIALS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZⅠⅡⅢⅣⅤⅥⅦⅧⅨⅩⅪⅫГЧ第프에외';
+const KEYWORD_INITIALS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZⅠⅡⅢⅣⅤⅥⅦⅧⅨⅩⅪⅫГЧ第序卷프에외';
 const OTHER_INITIALS =
-  '0123456789０１２３４５６７８９bceplv제서종번특후막챕파완ПЭ序終终楔尾番プエ一二三四五六七八九十' +
+  '0123456789０１２３４５６７８９bceplv제서종번특후막챕파완ПЭ終终楔尾番プエ一二三四五六七八九十' +
   '#＃[［(（<＜{〈《『【〔=*_~+|■□◆◇◈▣●○◎★☆▶▷※§━─―—–-';
 
 // Character classes.
@@ -46,7 +46,9 @@ export class LineFilter {
     const isInWrappedParagraph = isLong && this.isPreviousLineUnfinished && !followsBlankLine;
     // A line that starts and ends with the same character may be a divider.
     this.isPreviousLineUnfinished = isLong && firstCodeUnit !== lastCodeUnit;
-    if (isInWrappedParagraph || length > MAX_LINE_LENGTH) return 'prose';
+    if (length > MAX_LINE_LENGTH) return 'prose';
+    // The unfinished line may also be an author's note above a long heading.
+    if (isInWrappedParagraph) return firstClass === OTHER_INITIAL ? 'needs-digit' : 'prose';
     return isLong && !firstClass ? 'needs-digit' : 'possible';
   }
 

@@ -42,20 +42,24 @@ function removeUnbrokenLists(candidates: readonly HeadingCandidate[]): HeadingCa
 
 /** A contents list with summaries differs from very short chapters in that its entries recur, far apart. */
 function removeRepeatedLists(candidates: readonly HeadingCandidate[]): HeadingCandidate[] {
-  const lastOffsetByKey = new Map(candidates.map((candidate) => [getEntryKey(candidate), candidate.offset]));
-  const getLastOffset = (entry: HeadingCandidate) => lastOffsetByKey.get(getEntryKey(entry)) ?? entry.offset;
-  const isRecurring = (entry: HeadingCandidate) => getLastOffset(entry) > entry.offset;
+  const lastEntryByKey = new Map(candidates.map((candidate) => [getEntryKey(candidate), candidate]));
+  // The list may say "Chapter II" where the heading says "II".
+  const lastOffsetByNumber = new Map(candidates.map(({ number, offset }) => [number, offset]));
+  const getLastOffset = (entry: HeadingCandidate) => lastOffsetByNumber.get(entry.number) ?? entry.offset;
   return splitIntoRuns(candidates, MAX_ENTRY_TEXT_LENGTH).flatMap((run) => {
     const listStyles = findListStyles(run);
     if (listStyles.size === 0) return run;
-    const recurringEntries = run.filter(isRecurring);
+    const recurringEntries = run.filter(
+      (entry) => entry.number !== null && getLastOffset(entry) > entry.offset,
+    );
     const isContentsList =
       recurringEntries.length >= run.length / 3 &&
       getSpan(recurringEntries.map(getLastOffset)) >
         MIN_SPAN_RATIO * getSpan(recurringEntries.map(({ offset }) => offset));
     if (!isContentsList) return run;
     const headings = findHeadingsAfterList(run);
-    const isListEntry = (entry: HeadingCandidate) => listStyles.has(entry.style) || isRecurring(entry);
+    const isListEntry = (entry: HeadingCandidate) =>
+      listStyles.has(entry.style) || lastEntryByKey.get(getEntryKey(entry)) !== entry;
     return run.filter((entry) => headings.includes(entry) || !isListEntry(entry));
   });
 }

@@ -5,6 +5,7 @@ const PREDECESSOR_SEARCH_COUNT = 12;
 const MAX_NUMBER_STEP = 10;
 const SKIPPING_STEP_SCORE = 0.3;
 const BYPASSED_CANDIDATE_PENALTY = 0.25;
+const PART_SUFFIX_PATTERN = /(?:\d+|[상중하上中下])\W*$/;
 
 export type NumberedCandidate = HeadingCandidate & { number: number };
 
@@ -47,11 +48,28 @@ function linkCandidate(candidate: NumberedCandidate, earlierNodes: readonly Seri
   let bestNode: SeriesNode = { candidate, predecessor: null, score: 0 };
   earlierNodes.forEach((predecessor, bypassedCount) => {
     const step = candidate.number - predecessor.candidate.number;
-    const isRepeatedEpisode = bypassedCount === 0 && candidate.title === predecessor.candidate.title;
+    const isRepeatedEpisode = bypassedCount === 0 && isSameChapter(predecessor.candidate, candidate);
     if (!isRepeatedEpisode && (step <= 0 || step > MAX_NUMBER_STEP)) return;
     const score =
-      predecessor.score + (step === 1 ? 1 : SKIPPING_STEP_SCORE) - bypassedCount * BYPASSED_CANDIDATE_PENALTY;
+      predecessor.score +
+      (isSuccessor(predecessor.candidate, candidate) ? 1 : SKIPPING_STEP_SCORE) -
+      bypassedCount * BYPASSED_CANDIDATE_PENALTY;
     if (score > bestNode.score) bestNode = { candidate, predecessor, score };
   });
   return bestNode;
+}
+
+/** Whether `later` has the next number, or is the next part of the same chapter. */
+export function isSuccessor(earlier: NumberedCandidate, later: NumberedCandidate): boolean {
+  return (
+    later.number === earlier.number + 1 || (later.title !== earlier.title && isSameChapter(earlier, later))
+  );
+}
+
+/** Whether the two are one heading stated twice, or parts of one chapter, as "3. Title (1)" and "3. Title (2)". */
+function isSameChapter(earlier: HeadingCandidate, later: HeadingCandidate): boolean {
+  return (
+    earlier.number === later.number &&
+    earlier.title.replace(PART_SUFFIX_PATTERN, '') === later.title.replace(PART_SUFFIX_PATTERN, '')
+  );
 }
