@@ -1,3 +1,4 @@
+import { createExcerpt } from '../../core/text/excerpt';
 import { getDisplayOffset, getPositionInParagraph } from '../../core/text/paragraph';
 import { iterateParagraphsForward } from '../../core/text/paragraph-iteration';
 import { isPositionInRange, type TextPosition, type TextRange } from '../../core/text/positions';
@@ -19,7 +20,7 @@ export async function addTextBookmark(
     ...(await toStoredPosition(bookDocument, position)),
     bookId: bookDocument.book.id,
     kind,
-    excerpt: await readTextAfter(bookDocument.document, position),
+    excerpt: await readBookmarkExcerpt(bookDocument.document, position),
   });
 }
 
@@ -62,11 +63,11 @@ async function skipWhiteSpace(document: TextDocument, position: TextPosition): P
   return paragraph ? getPositionInParagraph(paragraph, getDisplayOffset(paragraph, position)) : position;
 }
 
-async function readTextAfter(document: TextDocument, position: TextPosition): Promise<string> {
+export async function readBookmarkExcerpt(document: TextDocument, position: TextPosition): Promise<string> {
   let text = '';
   for await (const paragraph of iterateParagraphsForward(document, position)) {
     text += `${paragraph.text.slice(getDisplayOffset(paragraph, position))} `;
     if (text.length > MAX_EXCERPT_LENGTH) break;
   }
-  return text;
+  return createExcerpt(text, MAX_EXCERPT_LENGTH);
 }

@@ -3,12 +3,19 @@ import { findFloorIndex } from '../../core/binary-search';
 import { formatTextLocator, parseTextLocator } from '../../core/locator';
 import { remapOffset, type Affinity } from '../../core/text/editing/edit-merging';
 import { comparePositions } from '../../core/text/positions';
+import { TextDocument } from '../../core/text/text-document';
 import { splitIntoBatches } from '../../store/batches';
 import type { Orm } from '../../store/database';
 import { listBookmarks } from '../../store/queries/bookmarks';
 import { getBook, updateBook } from '../../store/queries/books';
-import { updateBookmarkLocator, updateEditedTitle } from '../../store/queries/edit-effects';
-import { deletePageEdits, hasPageEdits, insertPageEdits } from '../../store/queries/page-edits';
+import { updateEditedBookmark, updateEditedTitle } from '../../store/queries/edit-effects';
+import {
+  deletePageEdits,
+  hasPageEdits,
+  insertPageEdits,
+  listSectionEdits,
+} from '../../store/queries/page-edits';
+import { readBookmarkExcerpt } from '../bookmarks/text-bookmarks';
 import type { LibraryContext } from '../context';
 import { getReadingPosition, type BookDocument, type StoredPosition } from '../reading/book-document';
 import type { TextSession } from '../reading/text-session';
@@ -43,10 +50,7 @@ export async function writeEdits(
       remapPosition(current, updates, position, 'before-insertion');
     await database.runTransaction(async (orm) => {
       await writeUpdates(orm, updates, options);
-      for (const bookmark of await listBookmarks(orm, bookId)) {
-        const { locator } = remapPosition(current, updates, bookmark, 'after-insertion');
-        if (locator !== bookmark.locator) await updateBookmarkLocator(orm, bookmark.id, locator);
-      }
+      await updateBookmarks(orm, current, updates, options);
       await updateBook(orm, bookId, {
         hasEdits: await hasPageEdits(orm, bookId),
         lastLocator: remapReadingPosition(getReadingPosition(await getBook(orm, bookId))).locator,
@@ -81,7 +85,36 @@ async function writeUpdates(
   }
 }
 
+/** Keeps the bookmarks of the updated sections on their text, and shows that text in their excerpts. */
+async function updateBookmarks(
+  orm: Orm,
+  current: BookDocument,
+  updates: readonly SectionUpdate[],
+  options?: TaskOptions,
+): Promise<void> {
+  const { book, document } = current;
+  // The session's document reads outside this transaction, so it would wait for it forever.
+  const editedDocument = new TextDocument(
+    document.source,
+    { loadEdits: (section) => listSectionEdits(orm, book, section), loadChapterOffsets: async () => [] },
+    document.paragraphOptions,
+  );
+  for (const bookmark of await listBookmarks(orm, book.id)) {
+    const { sourceOffset } = parseTextLocator(bookmark.locator);
+    if (bookmark.encoding !== book.encoding || !findUpdate(updates, sourceOffset)) continue;
+    await options?.checkpoint();
+    const { locator } = remapPosition(current, updates, bookmark, 'after-insertion');
+    const excerpt = await readBookmarkExcerpt(editedDocument, await editedDocument.resolveLocator(locator));
+    await updateEditedBookmark(orm, { ...bookmark, locator, excerpt });
+  }
+}
+
 /** `updates` must be in section order. */
+function findUpdate(updates: readonly SectionUpdate[], sourceOffset: number): SectionUpdate | null {
+  const update = updates[findFloorIndex(updates, sourceOffset, ({ baseOffset }) => baseOffset)];
+  return update && sourceOffset <= update.endOffset ? update : null;
+}
+
 function remapPosition(
   { book, document }: BookDocument,
   updates: readonly SectionUpdate[],
@@ -90,8 +123,8 @@ function remapPosition(
 ): StoredPosition {
   if (position.encoding !== book.encoding) return position;
   const { sourceOffset, replacementOffset } = parseTextLocator(position.locator);
-  const update = updates[findFloorIndex(updates, sourceOffset, ({ baseOffset }) => baseOffset)];
-  if (!update || sourceOffset > update.endOffset) return position;
+  const update = findUpdate(updates, sourceOffset);
+  if (!update) return position;
 
   const remapped = remapOffset(
     update,

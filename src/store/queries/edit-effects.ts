@@ -3,7 +3,7 @@ import { and, asc, eq, gte } from 'drizzle-orm';
 import type { SourceSection } from '../../core/text/text-source';
 import type { Orm } from '../database';
 import { createReadAhead } from '../read-ahead';
-import { bookmarks } from '../schema/bookmarks';
+import { bookmarks, type Bookmark } from '../schema/bookmarks';
 import { chapters, type Chapter } from '../schema/chapters';
 
 // The records of other tables that follow a book's edits.
@@ -40,6 +40,6 @@ export async function updateEditedTitle(orm: Orm, update: TitleUpdate): Promise<
     );
 }
 
-export async function updateBookmarkLocator(orm: Orm, bookmarkId: string, locator: string): Promise<void> {
-  await orm.update(bookmarks).set({ locator }).where(eq(bookmarks.id, bookmarkId));
+export async function updateEditedBookmark(orm: Orm, { id, locator, excerpt }: Bookmark): Promise<void> {
+  await orm.update(bookmarks).set({ locator, excerpt }).where(eq(bookmarks.id, id));
 }

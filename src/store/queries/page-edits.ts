@@ -1,4 +1,18 @@
-import { and, asc, count, desc, eq, gte, inArray, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import type { TextEncoding } from '../../core/book';
 import type { SourceSection } from '../../core/text/text-source';
@@ -142,8 +156,12 @@ export async function hasPageEdits(orm: Orm, bookId: string): Promise<boolean> {
   return rows.length > 0;
 }
 
+/** Binds `rows` as one JSON value, because building a parameter for each cell takes most of a replace-all's time. */
 export async function insertPageEdits(orm: Orm, rows: PageEdit[]): Promise<void> {
-  await orm.insert(pageEdits).values(rows);
+  const cells = Object.keys(getTableColumns(pageEdits)).map((key) => sql`value ->> ${key}`);
+  await orm
+    .insert(pageEdits)
+    .select(sql`select ${sql.join(cells, sql`, `)} from json_each(${JSON.stringify(rows)})`);
 }
 
 export async function deletePageEdits(orm: Orm, editIds: string[]): Promise<void> {

@@ -2,8 +2,12 @@ import { expect, test } from '@jest/globals';
 
 import { createCheckpoint } from '../../../src/core/async/checkpoint';
 import { LIMITS } from '../../../src/core/limits';
+import { addTextBookmark } from '../../../src/library/bookmarks/text-bookmarks';
 import { loadEditList } from '../../../src/library/editing/edit-list';
-import { openEditableBook } from '../../support/editing';
+import { replaceAllMatches } from '../../../src/library/editing/replace-all';
+import { loadReplaceScopes } from '../../../src/library/editing/replace-scopes';
+import { listBookmarks } from '../../../src/store/queries/bookmarks';
+import { openEditableBook, UNINTERRUPTED_TASK } from '../../support/editing';
 
 const TEXT = '철수가 왔다. 철수는 철수가방을 들었다.\n';
 
@@ -97,4 +101,43 @@ test('lists a replacement as one entry, which expands to a limited number of its
     rowLimit: 2,
   });
   expect(entries.map((entry) => entry.kind)).toEqual(['heading', 'batch', 'edit', 'edit', 'more']);
+});
+
+test('can leave the longer words that contain the query', async () => {
+  const book = await openEditableBook('Ann cannot find Ann’s annual pass.');
+  const { wholeWords } = await loadReplaceScopes(
+    await book.findAll('Ann'),
+    'Ann',
+    UNINTERRUPTED_TASK.checkpoint,
+  );
+  const rule = { query: 'Ann', replacement: 'Anne', correctsParticles: true };
+  await replaceAllMatches(book.services, book.session, wholeWords.results, rule, UNINTERRUPTED_TASK);
+  expect(await book.exportText()).toBe('Anne cannot find Anne’s annual pass.');
+});
+
+test.each([
+  ['every match is a whole word', 'Ann met Ann.', 'Ann'],
+  ['no match is a whole word', 'He recieved it.', 'ciev'],
+  ['particles follow a Korean name', '철수, 철수가 왔다.', '철수'],
+])('offers no whole-word choice if %s', async (_, text, query) => {
+  const results = await (await openEditableBook(text)).findAll(query);
+  expect((await loadReplaceScopes(results, query, UNINTERRUPTED_TASK.checkpoint)).wholeWords).toBeNull();
+});
+
+test('a space at the end of the query matches a joined line end, but no paragraph end', async () => {
+  const book = await openEditableBook(
+    'They all stood and waited for Jon\nto come home, and then came Jon\n\nThe end.',
+  );
+  await book.session.setJoinLines(true);
+  await book.replaceAll(' Jon ', ' John ');
+  expect(await book.exportText()).toBe(
+    'They all stood and waited for John\nto come home, and then came Jon\n\nThe end.',
+  );
+});
+
+test('shows the replacement in the excerpt of a bookmark', async () => {
+  const { replaceAll, services, session } = await openEditableBook('one cat');
+  await addTextBookmark(services, session.store.getState(), { sectionIndex: 0, offset: 0 }, 'manual');
+  await replaceAll('cat', 'dog');
+  expect(await listBookmarks(services.database.orm, session.bookId)).toMatchObject([{ excerpt: 'one dog' }]);
 });

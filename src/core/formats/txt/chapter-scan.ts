@@ -6,6 +6,7 @@ import type { HeadingCandidate } from './headings/heading';
 import { selectHeadings } from './headings/heading-selection';
 import { LineFilter } from './headings/line-filter';
 import { scanCp949Lines, scanTextLines } from './headings/line-scanning';
+import { appendCandidate } from './headings/list-removal';
 import { nestHeadings } from './headings/nesting';
 import type { TxtSections } from './txt-sections';
 
@@ -90,7 +91,7 @@ async function findCandidates(
     if (lineCount % LINES_PER_CHECKPOINT === 0) await checkpoint();
     const candidate = createCandidate(line, section);
     if (!candidate) continue;
-    candidates.push(candidate);
+    appendCandidate(candidates, candidate);
     filter.learnFromCandidate(candidate);
   }
   return candidates;

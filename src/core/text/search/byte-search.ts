@@ -15,11 +15,12 @@ export function findByteOccurrences(bytes: Uint8Array, term: EncodedTerm): numbe
   let lowerOffset = bytes.indexOf(lowerByte, anchorIndex);
   let upperOffset = upperByte === lowerByte ? -1 : bytes.indexOf(upperByte, anchorIndex);
 
+  const isSingleByte = term.lowerBytes.length === 1;
   const starts: number[] = [];
   while (lowerOffset >= 0 || upperOffset >= 0) {
     const isUpperNext = upperOffset >= 0 && (upperOffset < lowerOffset || lowerOffset < 0);
     const start = (isUpperNext ? upperOffset : lowerOffset) - anchorIndex;
-    if (hasTermAt(bytes, term, start)) starts.push(start);
+    if (isSingleByte || hasTermAt(bytes, term, start)) starts.push(start);
     if (isUpperNext) upperOffset = bytes.indexOf(upperByte, upperOffset + 1);
     else lowerOffset = bytes.indexOf(lowerByte, lowerOffset + 1);
   }

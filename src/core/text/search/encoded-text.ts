@@ -15,13 +15,14 @@ export type EncodedTextFactory = (bytes: Uint8Array) => SearchableText;
 
 /**
  * Whether the encoded bytes give exactly the matches of the decoded text. In UTF-8 and CP949 each character has
- * one byte sequence, but only ASCII is folded in bytes, and the decoder adds U+FFFD and drops a leading U+FEFF.
+ * one byte sequence, but only ASCII is folded in bytes, and decoding changes line ends, adds U+FFFD and drops a
+ * leading U+FEFF.
  */
 export function canSearchBytes(pattern: SearchPattern, encoding: TextEncoding): boolean {
-  if (encoding !== 'utf-8' && encoding !== 'cp949') return false;
+  if (pattern.matchesWholeWords || (encoding !== 'utf-8' && encoding !== 'cp949')) return false;
   return pattern.spellings
     .flat()
-    .every(({ text }) => !hasLetterCase(text.replace(/[a-z]/g, '')) && !/[\uFEFF\uFFFD]/.test(text));
+    .every(({ text }) => !hasLetterCase(text.replace(/[a-z]/g, '')) && !/[\n\uFEFF\uFFFD]/.test(text));
 }
 
 /**

@@ -45,6 +45,16 @@ export function findMatches(
   });
 }
 
+/** Returns the number of matches in all of `text`. A plain word, which may have millions, creates no ranges. */
+export function countMatches(text: SearchableText, pattern: SearchPattern): number {
+  const [term, ...otherTerms] = pattern.spellings.flat();
+  const isPlainWord = term !== undefined && otherTerms.length === 0 && !ENDS_IN_VOWEL_JAMO.test(term.text);
+  // Occurrences can overlap only if the first character is repeated.
+  return isPlainWord && !term.text.includes(term.text.charAt(0), 1)
+    ? text.findOccurrences(term.text).length
+    : findMatches(text, pattern, { start: 0, end: Infinity }).length;
+}
+
 function findSpelling(
   text: SearchableText,
   spelling: Spelling,

@@ -19,6 +19,7 @@ export interface SearchPattern {
   /** Case-folded. */
   spellings: readonly Spelling[];
   hasLetterCase: boolean;
+  matchesWholeWords: boolean;
   /** Set if lines are joined, so that a match may continue on the next line. */
   joinProfile: JoinProfile | null;
 }
@@ -41,11 +42,19 @@ export function createSearchPattern(query: string, options: ParagraphOptions): S
     form,
     ...APOSTROPHES.map((apostrophe) => form.replace(/['’]/g, apostrophe)),
   ]);
+  const allVariants = joinProfile ? variants.flatMap(listLineEndVariants) : variants;
   return {
-    spellings: [...new Set(variants.map(foldCase))].map((text) => splitTerms(text, joinProfile)),
+    spellings: [...new Set(allVariants.map(foldCase))].map((text) => splitTerms(text, joinProfile)),
     hasLetterCase: hasLetterCase(query),
+    matchesWholeWords: false,
     joinProfile,
   };
+}
+
+/** A space at either end of `text` may be a joined line break in the book. */
+function listLineEndVariants(text: string): string[] {
+  if (text.trim() === '') return [text];
+  return [text, text.replace(/^ /, '\n')].flatMap((variant) => [variant, variant.replace(/ $/, '\n')]);
 }
 
 /** Splits at each single space between words, and, if lines are joined, wherever a line can break inside a word. */

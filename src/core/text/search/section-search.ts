@@ -10,7 +10,8 @@ import {
 import type { OffsetRange } from '../positions';
 import { foldCase } from './case-folding';
 import { canSearchBytes, createEncodedTextFactory, type EncodedTextFactory } from './encoded-text';
-import { findMatches, getMaxMatchLength } from './match-finder';
+import { hasValidEdges } from './match-edges';
+import { countMatches, findMatches, getMaxMatchLength } from './match-finder';
 import type { SearchPattern } from './search-pattern';
 import { createDecodedText } from './searchable-text';
 
@@ -75,7 +76,7 @@ function findSectionMatches(
   const text = section.text + (continuation?.text.slice(0, getMaxMatchLength(pattern)) ?? '');
   const searchableText = createDecodedText(pattern.hasLetterCase ? foldCase(text) : text);
   const ranges = findMatches(searchableText, pattern, { start: startOffset, end: section.text.length });
-  return { section, text, ranges };
+  return { section, text, ranges: ranges.filter((range) => hasValidEdges(text, range, pattern)) };
 }
 
 /** The returned function gives null if the section must be decoded to be searched. */
@@ -90,8 +91,10 @@ function createEncodedMatchCounter(
   return ({ bytes }, continuation) => {
     if (!bytes || continuation?.bytes === null) return null;
     createEncodedText ??= createEncodedTextFactory(encoding, bytes);
-    const nextBytes = continuation?.bytes.subarray(0, getMaxMatchLength(pattern));
-    const text = createEncodedText(nextBytes ? concatBytes([bytes, nextBytes]) : bytes);
+    if (!continuation) return countMatches(createEncodedText(bytes), pattern);
+    const text = createEncodedText(
+      concatBytes([bytes, continuation.bytes.subarray(0, getMaxMatchLength(pattern))]),
+    );
     const ranges = findMatches(text, pattern, { start: 0, end: bytes.length });
     const crossesSectionEnd = (ranges.at(-1)?.end ?? 0) > bytes.length;
     return crossesSectionEnd ? null : ranges.length;

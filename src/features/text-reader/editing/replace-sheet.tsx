@@ -1,18 +1,14 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { createCheckpoint } from '../../../core/async/checkpoint';
-import { canCorrectParticles, loadMatchSamples } from '../../../core/text/editing/replacement-preview';
+import { canCorrectParticles } from '../../../core/text/editing/replacement-preview';
 import { cleanQuery, MAX_QUERY_LENGTH } from '../../../core/text/search/search-pattern';
 import type { SearchResults } from '../../../core/text/search/search-results';
-import { assertReplacementLimit } from '../../../library/editing/replace-all';
-import { useServices } from '../../../library/services-context';
 import { AppText } from '../../../ui/controls/app-text';
 import { Button } from '../../../ui/controls/button';
 import { ProgressBar } from '../../../ui/controls/progress-bar';
 import { SwitchRow } from '../../../ui/controls/switch-row';
 import { TextField } from '../../../ui/controls/text-field';
-import { useAsyncValue } from '../../../ui/hooks/use-async-value';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { useToast } from '../../../ui/overlays/toast-context';
 import { commonStrings } from '../../../ui/strings/common';
@@ -22,6 +18,7 @@ import { searchStrings } from '../../../ui/strings/search';
 import { SPACING } from '../../../ui/theme/tokens';
 import { FailureNotice } from './failure-notice';
 import { ReplacePreview } from './replace-preview';
+import { useReplaceScope } from './use-replace-scope';
 import { useReplaceTask } from './use-replace-task';
 import { useUndoBatch } from './use-undo-batch';
 
@@ -34,27 +31,25 @@ export interface ReplaceTarget {
 export function ReplaceSheet({ query, results, onClose }: ReplaceTarget & { onClose: () => void }) {
   const strings = useStrings(searchStrings);
   const common = useStrings(commonStrings);
-  const { clock } = useServices().platform;
   const { showToast } = useToast();
   const undoBatch = useUndoBatch();
   const [typedText, setTypedText] = useState('');
   const [correctsParticles, setCorrectsParticles] = useState(true);
-  const { matchCount } = results;
+  const [matchesWholeWords, setMatchesWholeWords] = useState(true);
   const replacement = cleanQuery(typedText);
   const rule = { query, replacement, correctsParticles };
 
-  const loadSamples = useCallback(async () => {
-    assertReplacementLimit(results);
-    return loadMatchSamples(results, createCheckpoint(clock));
-  }, [results, clock]);
-  const { value: samples, error: sampleError } = useAsyncValue(loadSamples);
+  const { scope, canMatchWholeWords, error: scopeError } = useReplaceScope(results, query, matchesWholeWords);
+  const samples = scope?.samples;
+  const replacedResults = scope?.results ?? results;
+  const { matchCount } = replacedResults;
 
-  const task = useReplaceTask(results, (batchId) => {
+  const task = useReplaceTask(replacedResults, (batchId) => {
     onClose();
     const action = { label: common.undo, onPress: () => undoBatch(batchId) };
     showToast({ kind: 'success', title: strings.replaced(matchCount), action });
   });
-  const error = sampleError ?? task.error;
+  const error = scopeError ?? task.error;
 
   return (
     <Sheet title={strings.replaceAll} heightFraction={0.9} onClose={onClose}>
@@ -73,6 +68,14 @@ export function ReplaceSheet({ query, results, onClose }: ReplaceTarget & { onCl
           />
         </View>
         {error && <FailureNotice summary={strings.replaceFailed} error={error} />}
+        {canMatchWholeWords && (
+          <SwitchRow
+            label={strings.wholeWords}
+            description={strings.wholeWordsHint}
+            value={matchesWholeWords}
+            onChange={setMatchesWholeWords}
+          />
+        )}
         {samples && canCorrectParticles(samples, query, replacement) && (
           <SwitchRow
             label={strings.correctParticles}

@@ -12,11 +12,14 @@ import type { LineContext, ScannedLine } from './line-scanning';
 /** A shorter line is not one that a margin ended. */
 const MIN_WRAPPED_LINE_LENGTH = 28;
 const PARAGRAPH_END_PATTERN = /(?:[.,;:。"”'’]\)?|[a-z][!?])$/;
+/** A long Korean heading has a digit or a symbol. One test is far cheaper than trying every form. */
+const KOREAN_PROSE_PATTERN = /^[가-힣 .,]+$/;
 
 type SectionExtent = Pick<SourceSection, 'baseOffset' | 'startProgress' | 'endProgress'>;
 
 /** Returns null if `line` cannot be a heading. */
 export function createCandidate(line: ScannedLine, section: SectionExtent): HeadingCandidate | null {
+  if (line.text.length >= MIN_WRAPPED_LINE_LENGTH && KOREAN_PROSE_PATTERN.test(line.text)) return null;
   const title = toChapterTitle(line.text);
   const form = parseHeadingForm(title);
   if (!form) return null;

@@ -2,18 +2,26 @@ import type { HeadingCandidate } from './heading';
 
 const MAX_LINE_LENGTH = 120;
 const MAX_UNNUMBERED_TITLE_LENGTH = 24;
+const MAX_SECTION_NAME_LINE_LENGTH = 20;
+/** The full lines of a wrapped file differ in length by about this much. */
+const MARGIN_TOLERANCE = 4;
 
 const SENTENCE_ENDS = '.!?,"”\'’…。！？，、';
 /** Start the headings that need no digit and may end like a sentence, as "CHAPTER I." does. */
-const KEYWORD_INITIALS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZⅠⅡⅢⅣⅤⅥⅦⅧⅨⅩⅪⅫГЧ第序卷프에외';
+const KEYWORD_INITIALS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZⅠⅡⅢⅣⅤⅥⅦⅧⅨⅩⅪⅫГЧ第序卷';
+/** The same for "에필로그. 봄이 왔다.", but these also start many sentences, so the line must be short. */
+const SECTION_NAME_INITIALS = '프에외';
 const OTHER_INITIALS =
   '0123456789０１２３４５６７８９bceplv제서종번특후막챕파완ПЭ終终楔尾番プエ一二三四五六七八九十' +
   '#＃[［(（<＜{〈《『【〔=*_~+|■□◆◇◈▣●○◎★☆▶▷※§━─―—–-';
 
+const NO_MARGIN = 2 * MAX_LINE_LENGTH;
+
 // Character classes.
 const SENTENCE_END = 1;
 const KEYWORD_INITIAL = 2;
-const OTHER_INITIAL = 3;
+const SECTION_NAME_INITIAL = 3;
+const OTHER_INITIAL = 4;
 
 type LineClass = 'possible' | 'needs-digit' | 'prose';
 
@@ -21,10 +29,13 @@ type LineClass = 'possible' | 'needs-digit' | 'prose';
 export class LineFilter {
   private readonly classByCodeUnit = new Uint8Array(2 ** 16);
   private isPreviousLineUnfinished = false;
+  /** The length of the last wrapped line, until a longer sentence shows that there is no margin. */
+  private marginLength = NO_MARGIN;
 
   constructor() {
     this.setCharacterClass(SENTENCE_ENDS, SENTENCE_END);
     this.setCharacterClass(KEYWORD_INITIALS, KEYWORD_INITIAL);
+    this.setCharacterClass(SECTION_NAME_INITIALS, SECTION_NAME_INITIAL);
     this.setCharacterClass(OTHER_INITIALS, OTHER_INITIAL);
   }
 
@@ -38,8 +49,10 @@ export class LineFilter {
     const firstClass = this.classByCodeUnit[firstCodeUnit];
     if (this.classByCodeUnit[lastCodeUnit] === SENTENCE_END) {
       this.isPreviousLineUnfinished = false;
+      if (length > this.marginLength + MARGIN_TOLERANCE) this.marginLength = NO_MARGIN;
       if (!firstClass || firstClass === SENTENCE_END || length > MAX_LINE_LENGTH) return 'prose';
-      return firstClass === KEYWORD_INITIAL ? 'possible' : 'needs-digit';
+      const isSectionName = firstClass === SECTION_NAME_INITIAL && length <= MAX_SECTION_NAME_LINE_LENGTH;
+      return firstClass === KEYWORD_INITIAL || isSectionName ? 'possible' : 'needs-digit';
     }
 
     const isLong = length > MAX_UNNUMBERED_TITLE_LENGTH;
@@ -47,9 +60,13 @@ export class LineFilter {
     // A line that starts and ends with the same character may be a divider.
     this.isPreviousLineUnfinished = isLong && firstCodeUnit !== lastCodeUnit;
     if (length > MAX_LINE_LENGTH) return 'prose';
-    // The unfinished line may also be an author's note above a long heading.
-    if (isInWrappedParagraph) return firstClass === OTHER_INITIAL ? 'needs-digit' : 'prose';
-    return isLong && !firstClass ? 'needs-digit' : 'possible';
+    if (isInWrappedParagraph) {
+      this.marginLength = length;
+      // The unfinished line may also be an author's note above a long heading.
+      return firstClass === OTHER_INITIAL ? 'needs-digit' : 'prose';
+    }
+    if (!isLong || firstClass) return 'possible';
+    return length < this.marginLength - MARGIN_TOLERANCE ? 'needs-digit' : 'prose';
   }
 
   /** After "Title 12화", lets through lines with the same start, such as "Title 13화 - Who is there?". */

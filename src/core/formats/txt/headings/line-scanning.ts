@@ -116,9 +116,13 @@ function* filterCp949Lines(bytes: Uint8Array, filter: LineFilter): Generator<Off
 function hasDigit(bytes: Uint8Array, start: number, end: number): boolean {
   for (let index = start; index < end; index += 1) {
     const byte = bytes[index] as number;
-    if (byte <= 0x39 && byte >= 0x30) return true;
-    // The full-width digits are A3B0 to A3B9.
-    if (byte === 0xa3 && (bytes[index + 1] as number) >> 4 === 0xb) return true;
+    if (byte >= 0x80) {
+      index += 1;
+      // The full-width digits are A3B0 to A3B9.
+      if (byte === 0xa3 && (bytes[index] as number) >> 4 === 0xb) return true;
+    } else if (byte >= 0x30 && byte <= 0x39) {
+      return true;
+    }
   }
   return false;
 }

@@ -7,6 +7,7 @@ const MAX_DOUBLED_HEADING_DISTANCE = 60;
 const MIN_LIST_LENGTH = 3;
 /** Chapters take at least this many times the space of their contents list. */
 const MIN_SPAN_RATIO = 4;
+const KEPT_LIST_END_LENGTH = 8;
 
 /** Removes the entries of contents lists and of numbered lists. */
 export function removeListEntries(candidates: readonly HeadingCandidate[]): HeadingCandidate[] {
@@ -16,6 +17,25 @@ export function removeListEntries(candidates: readonly HeadingCandidate[]): Head
     ...removeUnbrokenLists(candidates.filter(({ strength }) => strength !== 'weak')),
   ]);
   return removeRepeatedLists(candidates).filter((candidate) => keptCandidates.has(candidate));
+}
+
+/**
+ * Appends `candidate` to `candidates`. The middle of a long unbroken list is merged into one entry, because the
+ * list is removed in any case, and judging thousands of entries at once would block the screen.
+ */
+export function appendCandidate(candidates: HeadingCandidate[], candidate: HeadingCandidate): void {
+  candidates.push(candidate);
+  const lastEntries = candidates.slice(-KEPT_LIST_END_LENGTH);
+  const [first, second] = lastEntries;
+  const isListEnd =
+    lastEntries.length === KEPT_LIST_END_LENGTH &&
+    lastEntries.every(
+      ({ style, strength }) => style === candidate.style && strength === candidate.strength,
+    ) &&
+    splitIntoRuns(lastEntries, 0).length === 1;
+  if (isListEnd && first && second) {
+    candidates.splice(-KEPT_LIST_END_LENGTH, 2, { ...first, nextTextOffset: second.nextTextOffset });
+  }
 }
 
 /** Many serials state each heading twice, as "Title 3화" and then "3화. Subtitle". Keeps the first. */
