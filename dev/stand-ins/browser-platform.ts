@@ -1,4 +1,5 @@
 import type { PlatformPorts } from '../../src/core/ports/platform';
+import { TemporaryFiles } from './blob-files';
 import {
   createArrowKeys,
   createBrowserClock,
@@ -14,13 +15,14 @@ import { createBrowserSpeechPorts } from './speech/browser-speech';
 
 /** `query` is the page's query string. `?speech=fake` selects the fake speech engine. */
 export async function createBrowserPlatform(query: URLSearchParams): Promise<PlatformPorts> {
-  const cache = createOpfsFileStore('cache');
+  const temporaryFiles = new TemporaryFiles();
+  const cache = createOpfsFileStore('cache', temporaryFiles);
   return {
     clock: createBrowserClock(),
-    documents: createOpfsFileStore('documents'),
+    documents: createOpfsFileStore('documents', temporaryFiles),
     cache,
-    filePicker: createBrowserFilePicker(),
-    incomingFiles: createDroppedFiles(),
+    filePicker: createBrowserFilePicker(temporaryFiles),
+    incomingFiles: createDroppedFiles(temporaryFiles),
     fileExporter: createDownloadExporter(cache),
     imageProcessor: createCanvasImageProcessor(),
     fonts: await createBrowserFontRegistry(),

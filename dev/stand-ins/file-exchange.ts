@@ -4,7 +4,7 @@ import type {
   IncomingFiles,
   PickerPurpose,
 } from '../../src/core/ports/file-exchange';
-import { createBlobFile } from './blob-files';
+import type { TemporaryFiles } from './blob-files';
 import type { OpfsFileStore } from './opfs-file-store';
 
 const ACCEPTED_EXTENSIONS: Record<PickerPurpose, string> = {
@@ -27,34 +27,31 @@ function showFileDialog(attributes: {
   }).finally(() => input.remove());
 }
 
-export function createBrowserFilePicker(): FilePicker {
+export function createBrowserFilePicker(temporaryFiles: TemporaryFiles): FilePicker {
   return {
     async pickFiles(purpose) {
       const files = await showFileDialog({
         accept: ACCEPTED_EXTENSIONS[purpose],
         multiple: purpose === 'books',
       });
-      return (files ?? []).map((file) => createBlobFile(file, file.name));
+      return (files ?? []).map((file) => temporaryFiles.addFile(file));
     },
     async pickDirectory() {
       const files = await showFileDialog({ webkitdirectory: true });
-      return (
-        files &&
-        files.map((file) => createBlobFile(file, file.name, file.webkitRelativePath.split('/').slice(0, -1)))
-      );
+      return files && files.map((file) => temporaryFiles.addFile(file));
     },
   };
 }
 
 /** Dropping a file on the page stands in for "Open with". */
-export function createDroppedFiles(): IncomingFiles {
+export function createDroppedFiles(temporaryFiles: TemporaryFiles): IncomingFiles {
   return {
     subscribe(listener) {
       const controller = new AbortController();
       const { signal } = controller;
       function handleDrop(event: DragEvent) {
         event.preventDefault();
-        for (const file of event.dataTransfer?.files ?? []) listener(createBlobFile(file, file.name));
+        for (const file of event.dataTransfer?.files ?? []) listener(temporaryFiles.addFile(file));
       }
       window.addEventListener('dragover', (event) => event.preventDefault(), { signal });
       window.addEventListener('drop', handleDrop, { signal });

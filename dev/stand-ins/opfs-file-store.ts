@@ -1,6 +1,8 @@
-import { AppError, toAppError } from '../../src/core/errors';
+import { toAppError } from '../../src/core/errors';
 import type { DirectoryEntry, FileStore } from '../../src/core/ports/files';
-import { createBlobSource } from './blob-files';
+import { createBlobSource, TemporaryFiles } from './blob-files';
+
+const COPY_STEP_BYTES = 16 * 1024 * 1024;
 
 /** Chromium's rename, which the DOM types omit. */
 type MovableFileHandle = FileSystemFileHandle & {
@@ -12,7 +14,7 @@ export interface OpfsFileStore extends FileStore {
 }
 
 /** A file store in the directory `rootName` of the origin private file system. */
-export function createOpfsFileStore(rootName: string): OpfsFileStore {
+export function createOpfsFileStore(rootName: string, temporaryFiles = new TemporaryFiles()): OpfsFileStore {
   const root = navigator.storage
     .getDirectory()
     .then((origin) => origin.getDirectoryHandle(rootName, { create: true }));
@@ -44,6 +46,14 @@ export function createOpfsFileStore(rootName: string): OpfsFileStore {
     }
   }
 
+  function deletePath(path: string): Promise<void> {
+    return ignoreMissing(undefined, async () => {
+      revokeObjectUrls(path);
+      const { directory, name } = await getParent(path, false);
+      await directory.removeEntry(name, { recursive: true });
+    });
+  }
+
   return {
     getFile,
     openSource: async (path) => createBlobSource(await getFile(path)),
@@ -55,9 +65,24 @@ export function createOpfsFileStore(rootName: string): OpfsFileStore {
         close: () => translateErrors(() => stream.close()),
       };
     },
-    async moveTemporaryFile(temporaryUri) {
-      throw new AppError('file-missing', `a browser has no temporary file at temporaryUri "${temporaryUri}"`);
-    },
+    // The browser copies each slice itself, without passing it through JavaScript.
+    moveTemporaryFile: (temporaryUri, path, options) =>
+      translateErrors(async () => {
+        const file = temporaryFiles.getFile(temporaryUri);
+        const stream = await (await getFileHandle(path, true)).createWritable();
+        try {
+          for (let offset = 0; offset < file.size; offset += COPY_STEP_BYTES) {
+            options?.onProgress?.(offset / file.size);
+            await options?.checkpoint();
+            await stream.write(file.slice(offset, offset + COPY_STEP_BYTES));
+          }
+          await stream.close();
+        } catch (error) {
+          await stream.abort();
+          await deletePath(path);
+          throw error;
+        }
+      }),
     moveFile: (sourcePath, targetPath) =>
       translateErrors(async () => {
         const file = await getFileHandle(sourcePath, false);
@@ -65,12 +90,7 @@ export function createOpfsFileStore(rootName: string): OpfsFileStore {
         revokeObjectUrls(targetPath);
         await file.move(directory, name);
       }),
-    deletePath: (path) =>
-      ignoreMissing(undefined, async () => {
-        revokeObjectUrls(path);
-        const { directory, name } = await getParent(path, false);
-        await directory.removeEntry(name, { recursive: true });
-      }),
+    deletePath,
     hasFile: (path) => ignoreMissing(false, async () => Boolean(await getFileHandle(path, false))),
     listDirectory: (path) =>
       ignoreMissing([], async () => {

@@ -5,7 +5,7 @@ import type { PreferencesService } from './preferences-service';
 
 export function createLibraryEvents() {
   return {
-    /** Books were added, removed or renamed. Saving a reading position does not emit it. */
+    /** Books were added, removed, renamed or opened, or a book's progress reached another whole percent. */
     booksChanged: createEmitter(),
     /** A book is about to be deleted, or its file replaced. Whatever holds the file open must stop. */
     bookClosing: createEmitter<{ bookId: string }>(),

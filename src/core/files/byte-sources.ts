@@ -10,12 +10,23 @@ export function createMemorySource(bytes: Uint8Array): ByteSource {
   };
 }
 
+/** Each chunk is read while the previous one is consumed. */
 export async function* readChunks(
   source: ByteSource,
   chunkBytes = DEFAULT_CHUNK_BYTES,
 ): AsyncGenerator<Uint8Array> {
-  for (let offset = 0; offset < source.size;) {
-    const chunk = await source.readBytes(offset, Math.min(chunkBytes, source.size - offset));
+  function startRead(offset: number): Promise<Uint8Array> | null {
+    if (offset >= source.size) return null;
+    const read = source.readBytes(offset, Math.min(chunkBytes, source.size - offset));
+    // A consumer that stops early never awaits this read, and its failure must not count as unhandled.
+    void Promise.allSettled([read]);
+    return read;
+  }
+
+  let offset = 0;
+  let pendingRead = startRead(offset);
+  while (pendingRead) {
+    const chunk = await pendingRead;
     if (chunk.length === 0) {
       throw new AppError(
         'file-unreadable',
@@ -23,6 +34,7 @@ export async function* readChunks(
       );
     }
     offset += chunk.length;
+    pendingRead = startRead(offset);
     yield chunk;
   }
 }

@@ -42,7 +42,7 @@ export async function storeExternalFile(
   path: string,
   options?: TaskOptions,
 ): Promise<void> {
-  if (file.temporaryUri !== null) return store.moveTemporaryFile(file.temporaryUri, path);
+  if (file.temporaryUri !== null) return store.moveTemporaryFile(file.temporaryUri, path, options);
 
   await withFileSource(file.openSource(), (source) =>
     writeFileAtomically(store, path, async (sink) => {

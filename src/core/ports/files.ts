@@ -1,3 +1,5 @@
+import type { TaskOptions } from '../async/checkpoint';
+
 export interface ByteSource {
   readonly size: number;
   /** Reads `length` bytes at `offset`; fewer only at the end of the source. Calls may overlap. */
@@ -44,8 +46,11 @@ export interface FileStore {
   openSource(path: string): Promise<FileSource>;
   /** Creates or truncates the file, and creates its parent directories. */
   createWriter(path: string): Promise<FileWriter>;
-  /** Moves the file at an `ExternalFile.temporaryUri` to `path`, creating its parent directories. */
-  moveTemporaryFile(temporaryUri: string, path: string): Promise<void>;
+  /**
+   * Moves the file at an `ExternalFile.temporaryUri` to `path`, creating its parent directories.
+   * A store uses `options` only if its move takes time.
+   */
+  moveTemporaryFile(temporaryUri: string, path: string, options?: TaskOptions): Promise<void>;
   /** Renames a file, replacing `targetPath` and creating its parent directories. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */

@@ -23,7 +23,8 @@ export function trackFileWrites(platform: PlatformPorts): TrackedPlatform {
     return {
       ...store,
       createWriter: (path) => store.createWriter(recordPath(path)),
-      moveTemporaryFile: (temporaryUri, path) => store.moveTemporaryFile(temporaryUri, recordPath(path)),
+      moveTemporaryFile: (temporaryUri, path, options) =>
+        store.moveTemporaryFile(temporaryUri, recordPath(path), options),
       moveFile: (sourcePath, targetPath) => store.moveFile(sourcePath, recordPath(targetPath)),
     };
   }

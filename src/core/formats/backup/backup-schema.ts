@@ -24,6 +24,9 @@ const joinProfileSchema = v.object({
       continuationIndent: v.number(),
       marksParagraphs: v.boolean(),
       splitsWords: v.boolean(),
+      syllableSpacing: v.optional(
+        v.object({ after: v.record(v.string(), v.number()), before: v.record(v.string(), v.number()) }),
+      ),
     }),
   ),
 });

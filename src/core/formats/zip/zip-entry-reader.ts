@@ -4,7 +4,7 @@ import type { Checkpoint } from '../../async/checkpoint';
 import { AppError } from '../../errors';
 import type { ByteSource } from '../../ports/files';
 import { concatBytes } from './concat-bytes';
-import { createOneShotInflater, createStreamingInflater, type Inflater } from './inflaters';
+import { createInflater } from './inflater';
 import type { ZipEntry } from './zip-directory';
 import { COMPRESSION_METHODS, createDataView, RECORD_BYTES, SIGNATURES } from './zip-format';
 
@@ -28,7 +28,6 @@ interface ReadOptions {
 interface DecompressionOptions {
   firstReadBytes: number;
   inflateStepBytes: number;
-  createInflater: (entry: ZipEntry) => Inflater;
 }
 
 /** Throws 'password-protected' or 'unsupported-compression' if `entry` cannot be read. */
@@ -50,11 +49,9 @@ export async function* readEntryChunks(
   if (uncompressedSize > maxBytes) {
     throw new AppError('unpacked-too-large', `size ${uncompressedSize} of "${name}" exceeds ${maxBytes}`);
   }
-  const isSmall = Math.max(uncompressedSize, entry.compressedSize) <= FIRST_READ_BYTES;
   const chunks = decompressEntry(source, entry, {
     firstReadBytes: FIRST_READ_BYTES,
-    inflateStepBytes: isSmall ? FIRST_READ_BYTES : INFLATE_STEP_BYTES,
-    createInflater: isSmall ? createOneShotInflater : createStreamingInflater,
+    inflateStepBytes: INFLATE_STEP_BYTES,
   });
   let byteCount = 0;
   let crc32 = 0;
@@ -94,7 +91,6 @@ export async function readEntryPrefix(
   const options = {
     firstReadBytes: prefixLength,
     inflateStepBytes: PREFIX_INFLATE_STEP_BYTES,
-    createInflater: createStreamingInflater,
   };
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
@@ -109,7 +105,7 @@ export async function readEntryPrefix(
 async function* decompressEntry(
   source: ByteSource,
   entry: ZipEntry,
-  { firstReadBytes, inflateStepBytes, createInflater }: DecompressionOptions,
+  { firstReadBytes, inflateStepBytes }: DecompressionOptions,
 ): AsyncGenerator<Uint8Array> {
   assertEntryReadable(entry);
   const inflate = entry.compressionMethod === COMPRESSION_METHODS.deflate ? createInflater(entry) : null;
