@@ -20,6 +20,7 @@ type BundleItem<File> =
 const MIN_BOOK_BYTES = 2 * 1024;
 /** Among the pages of a comic, a text file that is smaller than this is a note. */
 const MIN_BOOK_BYTES_AMONG_PAGES = 32 * 1024;
+const VOLUME_NAME_PATTERN = /(?:\d ?권|vol(?:ume)?\.? ?\d+)[^/]*$/i;
 /** Deeper directories are not told apart, which bounds the recursion. */
 const MAX_DIRECTORY_DEPTH = 8;
 
@@ -29,8 +30,11 @@ export function isBundle(files: readonly BundleFile[]): boolean {
   const texts = filterByRole(files, 'text');
   const imageCount = filterByRole(files, 'image').length;
   if (texts.length > Math.max(imageCount, 1)) return true;
-  const minBookBytes = arePages(imageCount, texts.length) ? MIN_BOOK_BYTES_AMONG_PAGES : MIN_BOOK_BYTES;
-  return texts.some((file) => file.size >= minBookBytes);
+  const hasPages = arePages(imageCount, texts.length);
+  return texts.some(({ name, size }) => {
+    const isIllustratedVolume = VOLUME_NAME_PATTERN.test(name) && size >= imageCount * MIN_BOOK_BYTES;
+    return size >= (hasPages && !isIllustratedVolume ? MIN_BOOK_BYTES_AMONG_PAGES : MIN_BOOK_BYTES);
+  });
 }
 
 /** Decides what becomes of each file, in natural order. Hidden files are dropped. */

@@ -6,7 +6,7 @@ import { getFileTitle } from './titles';
 export type FileRole = NameKind | 'hidden';
 
 const NOTE_NAME_PATTERN =
-  /^[^a-z가-힣]*(?:read[\s_-]?me.*|info|credits?|licen[cs]e|copying|notes?|.*읽어\s?(?:주세요|보세요)|안내문?|공지(?:사항)?|필독|출처)[^a-z\d가-힣]*$/i;
+  /^[^a-z가-힣]*(?:read[\s_-]?me.*|info|credits?|licen[cs]e|copying|(?:translator'?s?|release)?[\s_-]?notes?|(?:번역|역자)\s?후기|.*읽어\s?(?:주세요|보세요)|안내문?|공지(?:사항)?|필독|출처)[^a-z\d가-힣]*$/i;
 /** A larger text is a book, whatever its name. */
 const MAX_NOTE_BYTES = 64 * 1024;
 

@@ -4,7 +4,7 @@ import { mergeChanges, type EditTransition, type MergedEdit } from '../../core/t
 import type { SectionChanges } from '../../core/text/editing/edited-book';
 import { diffTexts, isEmptyChange, trimChange } from '../../core/text/editing/text-diff';
 import type { SourceSection } from '../../core/text/text-source';
-import { applyChanges, shiftRange, toWorkingOffset, type TextChange } from '../../core/text/working-text';
+import { applyChanges, shiftRange, type TextChange } from '../../core/text/working-text';
 import type { Orm } from '../../store/database';
 import type { TitleUpdate } from '../../store/queries/edit-effects';
 import {
@@ -38,6 +38,7 @@ export interface SectionUpdate extends EditDifference, EditTransition {
 export class EditPlanner {
   private readonly readEdits: EditReader;
   private readonly findTitleUpdates: TitleUpdateFinder;
+  private readonly changesByTexts = new Map<string, TextChange[]>();
 
   constructor(
     orm: Orm,
@@ -74,17 +75,30 @@ export class EditPlanner {
     const deletedEdits = previousEdits.filter((edit) => isReverted(edit.row));
     const insertedEdits: StoredEdit[] = [];
     const changes: TextChange[] = [];
-    for (const { row, start } of deletedEdits) {
+    let shift = 0;
+    for (const { row, start, end } of previousEdits) {
+      const workingStart = start + shift;
+      shift += row.newText.length - (end - start);
+      if (!isReverted(row)) continue;
       const restoredEdits = restoreSupersededRows(row).map((restoredRow) =>
         toStoredEdit(restoredRow, source),
       );
       const restoredChanges = restoredEdits.map((edit) => shiftRange(edit, -start));
       const restoredText = applyChanges(row.originalText, restoredChanges);
-      const workingStart = toWorkingOffset(previousEdits, start);
       insertedEdits.push(...restoredEdits);
-      changes.push(...diffTexts(row.newText, restoredText).map((change) => shiftRange(change, workingStart)));
+      changes.push(
+        ...this.diffTextsOnce(row.newText, restoredText).map((change) => shiftRange(change, workingStart)),
+      );
     }
     return this.createUpdate(source, { previousEdits, deletedEdits, insertedEdits, changes, isRevert: true });
+  }
+
+  /** The rows of a replace-all repeat a few pairs of texts. */
+  private diffTextsOnce(oldText: string, newText: string): TextChange[] {
+    const key = JSON.stringify([oldText, newText]);
+    const changes = this.changesByTexts.get(key) ?? diffTexts(oldText, newText);
+    this.changesByTexts.set(key, changes);
+    return changes;
   }
 
   /** Returns null if `mergedEdit` restores the original text and no undo needs it. */

@@ -141,3 +141,10 @@ test('shows the replacement in the excerpt of a bookmark', async () => {
   await replaceAll('cat', 'dog');
   expect(await listBookmarks(services.database.orm, session.bookId)).toMatchObject([{ excerpt: 'one dog' }]);
 });
+
+test('stores quotes, backslashes, emoji and digits as they are', async () => {
+  const book = await openEditableBook('cat, hen');
+  await book.replaceAll('cat', '"\\n🌊');
+  await book.replaceAll('hen', '007');
+  expect(await book.exportText()).toBe('"\\n🌊, 007');
+});

@@ -47,6 +47,11 @@ describe.each([
       { '10권.txt': createNovel(1), '2권.TXT': createNovel(2), 'cover.png': createPage() },
       ['2권', '10권'],
     ],
+    [
+      'a short volume with illustrations',
+      { '1권.txt': '등대의 밤. '.repeat(600), ...createPages('art/') },
+      ['1권', 'art'],
+    ],
     ['very short episodes', { '1화.txt': '첫날 밤.', '2화.txt': '다음 날 아침.' }, ['1화', '2화']],
     [
       'EPUBs and a readme',

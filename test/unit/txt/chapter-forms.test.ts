@@ -96,6 +96,7 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
     ['numbers above 99 in brackets', createSeries('등대지기 (%)', [99, 100, 101])],
     ['chapters in parts', ['1. 폭풍 (1)', '1. 폭풍 (2)', '1. 폭풍 (3)', '2. 귀환 (1)', '2. 귀환 (2)']],
     ['titles that each have their own numbering', ['폭풍 1', '폭풍 2', '폭풍 3', '귀환 1', '귀환 2']],
+    ['two volumes that each change style', ['1', '2', '3화', '4화', '1', '2', '3화', '4화']],
     ['the only episode of a file', ['바다의 등대지기 57화']],
     ['a heading of more than 40 characters', ['1화', `2화 ${'아주 긴 제목 '.repeat(6)}하나`, '3화']],
   ])('lists %s', async (_, titles) => {
@@ -191,6 +192,12 @@ describe.each(['utf-8', 'cp949'] as const)('in a Korean %s file', (encoding) => 
     expect(await listTitles(createBook(blocks), encoding)).toEqual(expect.arrayContaining(titles));
   });
 
+  test('does not mix a list whose items have details with headings of the same style', async () => {
+    const titles = createSeries('%. 폭풍');
+    const list = createSeries('%. 밧줄을 구하라\n보상: 은화').join('\n');
+    expect(await listTitles(createBook(titles.flatMap((title) => [title, list])), encoding)).toEqual(titles);
+  });
+
   test('finds the other chapters around a very long one', async () => {
     const text = createBook(['1', '2', ...Array<string>(150).fill(''), '3', '4']);
     expect(await listTitles(text, encoding)).toEqual(['1', '2', '3', '4']);
@@ -205,6 +212,7 @@ describe('in other languages', () => {
     [createSeries('%. THE STORM', ['I', 'II', 'III', 'IV'])],
     [createSeries('STAVE %: A GHOST', ['ONE', 'TWO', 'THREE'])],
     [createSeries('Day %')],
+    [createSeries('第%回', ['九', '一○', '一一'])],
     [['ACT I', 'SCENE I. A harbour.', 'SCENE II. The same.', 'ACT II', 'SCENE I. A boat.']],
     [['THE PREFACE', 'THE FIRST BOOK', 'CHAPTER I.', 'CHAPTER THE LAST', 'CONCLUSION']],
     [createSeries('% THE STORM', ['I', 'II', 'III'])],
@@ -258,6 +266,18 @@ describe('in other languages', () => {
   test('does not list a section name that is the title of a numbered chapter', async () => {
     const text = createBook(['Chapter 1\nIntroduction', 'Chapter 2\nConclusion'], 'en');
     expect(await listTitles(text)).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+
+  test('does not take three scattered numbers for a series', async () => {
+    expect(await listTitles(createBook(['I. A rule.', 'II. Another rule.', 'V. Hale'], 'en'))).toEqual([]);
+  });
+
+  test('does not list a contents list of long and short entries', async () => {
+    const titles = createSeries('CHAPTER %.', ['I', 'II', 'III', 'IV', 'V']);
+    const contents = titles.map(
+      (title, index) => `${title} ${index % 4 === 0 ? 'Fog' : 'The Long Night at the Lamp'}`,
+    );
+    expect(await listTitles(createBook([contents.join('\n'), ...titles], 'en'))).toEqual(titles);
   });
 
   test('lists chapters of a single word each', async () => {

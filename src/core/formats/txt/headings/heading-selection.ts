@@ -1,10 +1,14 @@
-import { getTextLengthBetween, WORD_STYLE_PREFIX, type HeadingCandidate } from './heading';
+import {
+  getTextLengthBetween,
+  MIN_CHAPTER_LENGTH,
+  WORD_STYLE_PREFIX,
+  type HeadingCandidate,
+} from './heading';
 import { mergeDoubledHeadings, removeListEntries } from './list-removal';
 import { findRisingSeries, isSuccessor, type NumberedCandidate } from './rising-series';
 import { SelectedHeadings, type Neighbours } from './selected-headings';
 
 const MIN_SERIES_LENGTHS = { medium: 2, weak: 3 };
-const MIN_CHAPTER_LENGTH = 40;
 /** A series with shorter chapters is a list of paragraphs, unless it is very long or covers much of the text. */
 const USUAL_MIN_CHAPTER_LENGTH = 1000;
 const MAX_LIST_LENGTH = 50;
@@ -86,6 +90,8 @@ function continuesNumbering({ first, last }: Series, { previous, next }: Neighbo
   if (!previous) return next?.number === last.number + 1;
   const endsNumbering = !next || next.number <= Math.min(previous.number, 1);
   if (endsNumbering) return first.number === previous.number + 1;
+  const startsNextVolume = first.number === 1 && next.number < previous.number;
+  if (startsNextVolume) return next.number === last.number + 1;
   const isAdjacent = first.number === previous.number + 1 || last.number === next.number - 1;
   return (
     first.number > previous.number && last.number < next.number && (isAdjacent || first.style === next.style)
@@ -107,7 +113,7 @@ function isChapterSeries({ members, first, last }: Series, minLength: number, te
   const stepCount = members.length - 1;
   const spanLength = last.offset - first.offset;
   return (
-    countSteps(members, isSuccessor) >= stepCount / 2 &&
+    countSteps(members, isSuccessor) >= Math.max(stepCount / 2, minLength - 1) &&
     (members.length > MAX_LIST_LENGTH ||
       spanLength >= stepCount * USUAL_MIN_CHAPTER_LENGTH ||
       spanLength >= textLength * MIN_COVERAGE)

@@ -23,6 +23,9 @@ export interface HeadingCandidate extends HeadingForm {
   progress: number;
 }
 
+/** The least text under a heading that only a series proves. */
+export const MIN_CHAPTER_LENGTH = 40;
+
 /** The style of "Title (2)", where the number counts the episodes of one title. */
 export const ARC_STYLE = 'arc';
 /** Starts the style of headings such as "Stave 2", which have a word in common. */

@@ -29,6 +29,7 @@ type LineClass = 'possible' | 'needs-digit' | 'prose';
 export class LineFilter {
   private readonly classByCodeUnit = new Uint8Array(2 ** 16);
   private isPreviousLineUnfinished = false;
+  private previousFirstClass: number | undefined;
   /** The length of the last wrapped line, until a longer sentence shows that there is no margin. */
   private marginLength = NO_MARGIN;
 
@@ -57,16 +58,19 @@ export class LineFilter {
 
     const isLong = length > MAX_UNNUMBERED_TITLE_LENGTH;
     const isInWrappedParagraph = isLong && this.isPreviousLineUnfinished && !followsBlankLine;
+    const followsKeywordLine = this.previousFirstClass === KEYWORD_INITIAL;
+    this.previousFirstClass = firstClass;
     // A line that starts and ends with the same character may be a divider.
     this.isPreviousLineUnfinished = isLong && firstCodeUnit !== lastCodeUnit;
     if (length > MAX_LINE_LENGTH) return 'prose';
-    if (isInWrappedParagraph) {
-      this.marginLength = length;
-      // The unfinished line may also be an author's note above a long heading.
-      return firstClass === OTHER_INITIAL ? 'needs-digit' : 'prose';
-    }
-    if (!isLong || firstClass) return 'possible';
-    return length < this.marginLength - MARGIN_TOLERANCE ? 'needs-digit' : 'prose';
+    // The entries of a contents list follow one another as wrapped lines do.
+    if (!isLong || (firstClass === KEYWORD_INITIAL && (!isInWrappedParagraph || followsKeywordLine)))
+      return 'possible';
+
+    if (isInWrappedParagraph) this.marginLength = length;
+    if (length < this.marginLength - MARGIN_TOLERANCE) return firstClass ? 'possible' : 'needs-digit';
+    // What looks wrapped may be a long heading below an author's note.
+    return firstClass === OTHER_INITIAL || firstClass === SECTION_NAME_INITIAL ? 'needs-digit' : 'prose';
   }
 
   /** After "Title 12화", lets through lines with the same start, such as "Title 13화 - Who is there?". */

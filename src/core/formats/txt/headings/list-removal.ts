@@ -1,4 +1,4 @@
-import { getTextLengthBetween, type HeadingCandidate } from './heading';
+import { getTextLengthBetween, MIN_CHAPTER_LENGTH, type HeadingCandidate } from './heading';
 
 /** An entry of a contents list may be followed by a title or a summary of this length. */
 const MAX_ENTRY_TEXT_LENGTH = 200;
@@ -92,10 +92,24 @@ function splitIntoRuns(candidates: readonly HeadingCandidate[], maxTextLength: n
   const runs: HeadingCandidate[][] = [];
   candidates.forEach((candidate, index) => {
     const previous = candidates[index - 1];
-    if (!previous || getTextLengthBetween(previous, candidate) > maxTextLength) runs.push([]);
+    if (!previous || !continuesRun(previous, candidate, maxTextLength)) runs.push([]);
     runs.at(-1)?.push(candidate);
   });
   return runs;
+}
+
+/** An item of a numbered list may have a line of detail, whatever `maxTextLength` is. */
+function continuesRun(
+  previous: HeadingCandidate,
+  candidate: HeadingCandidate,
+  maxTextLength: number,
+): boolean {
+  const textLength = getTextLengthBetween(previous, candidate);
+  const isNextItem =
+    candidate.strength === 'weak' &&
+    candidate.style === previous.style &&
+    candidate.number === (previous.number ?? 0) + 1;
+  return textLength <= maxTextLength || (isNextItem && textLength < MIN_CHAPTER_LENGTH);
 }
 
 function findListStyles(run: readonly HeadingCandidate[]): Set<string> {

@@ -11,7 +11,7 @@ const NUMBER_WORD_VALUES = new Map([
 ]);
 const ROMAN_VALUES: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 /** The characters for each value from 0 to 9, and for 10, 100 and 1,000. */
-const CJK_DIGITS = ['〇零영', '一일', '二两이', '三삼', '四사', '五오', '六육', '七칠', '八팔', '九구'];
+const CJK_DIGITS = ['〇○零영', '一일', '二两兩이', '三삼', '四사', '五오', '六육', '七칠', '八팔', '九구'];
 const CJK_MULTIPLIERS = ['十십', '百백', '千천'];
 /** The forms of the native Korean numbers from 1 to 9 that come before 째 or 번째. */
 const KOREAN_UNITS = ['첫|한', '두|둘', '세|셋', '네|넷', '다섯', '여섯', '일곱', '여덟', '아홉'];
