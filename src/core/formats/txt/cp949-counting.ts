@@ -10,17 +10,13 @@ const GROUP_BYTES = 8;
 /** Gives each of the 256 patterns of high bits in a group its own remainder. See `hashHighBits`. */
 const HASH_MODULUS = 258;
 
-// Each state is the start of its row in the tables. A row has one entry for each hash.
+// Each state is the start of its row in the table. A row has one entry for each hash.
 const EXPECTS_LEAD = 0;
 const EXPECTS_TRAIL = HASH_MODULUS;
 const IRREGULAR = 2 * HASH_MODULUS;
 
-interface TransitionTables {
-  nextStates: Uint16Array;
-  pairCounts: Uint8Array;
-}
-
-let transitionTables: TransitionTables | undefined;
+/** Each entry is the next state times 8, plus the number of pairs that end in the group. */
+let transitionTable: Uint16Array | undefined;
 
 /** Returns `decodeText(bytes, 'cp949').length`. */
 export function countCp949Characters(bytes: Uint8Array): number {
@@ -47,20 +43,19 @@ function countHighBytePairs(block: Uint8Array): number | null {
   const words = new Int32Array(paddedBlock.buffer);
   const wordCount = words.length;
 
-  transitionTables ??= buildTransitionTables();
-  const { nextStates, pairCounts } = transitionTables;
-  let state = EXPECTS_LEAD;
+  const transitions = (transitionTable ??= buildTransitionTable());
+  const modulus = HASH_MODULUS;
+  let transition = EXPECTS_LEAD;
   let pairCount = 0;
   for (let index = 0; index < wordCount; index += 2) {
     // This is `hashHighBits`, inlined because a call would double the time without a JIT.
-    const tableIndex =
-      state +
-      (((((words[index] as number) >> 7) & 0x01010101) | (((words[index + 1] as number) >> 3) & 0x10101010)) %
-        HASH_MODULUS);
-    pairCount += pairCounts[tableIndex] as number;
-    state = nextStates[tableIndex] as number;
+    const hash =
+      ((((words[index] as number) >> 7) & 0x01010101) | (((words[index + 1] as number) >> 3) & 0x10101010)) %
+      modulus;
+    transition = transitions[(transition >> 3) + hash] as number;
+    pairCount += transition & 7;
   }
-  return state === EXPECTS_LEAD ? pairCount : null;
+  return transition >> 3 === EXPECTS_LEAD ? pairCount : null;
 }
 
 function hashHighBits(group: Uint8Array): number {
@@ -68,9 +63,8 @@ function hashHighBits(group: Uint8Array): number {
   return (((firstWord >> 7) & 0x01010101) | ((secondWord >> 3) & 0x10101010)) % HASH_MODULUS;
 }
 
-function buildTransitionTables(): TransitionTables {
-  const nextStates = new Uint16Array(3 * HASH_MODULUS).fill(IRREGULAR);
-  const pairCounts = new Uint8Array(3 * HASH_MODULUS);
+function buildTransitionTable(): Uint16Array {
+  const transitions = new Uint16Array(3 * HASH_MODULUS).fill(IRREGULAR << 3);
   for (let pattern = 0; pattern < 2 ** GROUP_BYTES; pattern += 1) {
     const group = new Uint8Array(GROUP_BYTES).map((_, index) => (pattern & (1 << index) ? 0x80 : 0));
     for (const initialState of [EXPECTS_LEAD, EXPECTS_TRAIL]) {
@@ -80,12 +74,10 @@ function buildTransitionTables(): TransitionTables {
         if (state === EXPECTS_TRAIL) pairCount += 1;
         state = getNextState(state, byte >= 0x80);
       }
-      const tableIndex = initialState + hashHighBits(group);
-      nextStates[tableIndex] = state;
-      pairCounts[tableIndex] = pairCount;
+      transitions[initialState + hashHighBits(group)] = (state << 3) | pairCount;
     }
   }
-  return { nextStates, pairCounts };
+  return transitions;
 }
 
 function getNextState(state: number, isHighByte: boolean): number {
