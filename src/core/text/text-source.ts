@@ -66,6 +66,12 @@ export interface EncodedSections {
   readSections(firstIndex: number): AsyncIterable<EncodedSection>;
 }
 
+/** The text of a section in UTF-8. */
+export interface CachedSectionText {
+  boundary: SourceSection['boundary'];
+  bytes: Uint8Array;
+}
+
 /** What a file format supplies to the text pipeline. */
 export interface TextSource {
   readonly format: 'txt' | 'epub';
@@ -81,4 +87,6 @@ export interface TextSource {
   guessChapterOffsets(section: SourceSection): number[];
   /** Builds the table of contents. `resumeState` is from the last stored step, or null to start. */
   scanChapters(resumeState: string | null, checkpoint: Checkpoint): AsyncIterable<ChapterScanStep>;
+  /** For a format without `encodedSections`: yields the cached text of each section, or null if it has none. */
+  readCachedTexts?(): AsyncIterator<CachedSectionText | null, void>;
 }

@@ -38,9 +38,13 @@ export async function loadEditedSection(book: EditedBook, index: number): Promis
 export async function* streamSections(book: EditedBook): AsyncGenerator<StreamedSection, void> {
   const { encodedSections, sectionCount } = book.source;
   if (!encodedSections) {
+    const cachedTexts = book.source.readCachedTexts?.();
     for (let index = 0; index < sectionCount; index += 1) {
-      const section = await loadEditedSection(book, index);
-      yield { index, boundary: section.source.boundary, bytes: null, load: async () => section };
+      const cachedText = (await cachedTexts?.next())?.value ?? null;
+      let loading: Promise<EditedSection> | undefined;
+      const load = () => (loading ??= loadEditedSection(book, index));
+      const bytes = cachedText && !book.editedSectionIndexes.has(index) ? cachedText.bytes : null;
+      yield { index, boundary: (cachedText ?? (await load()).source).boundary, bytes, load };
     }
     return;
   }

@@ -84,8 +84,8 @@ function createEncodedMatchCounter(
   { source }: EditedBook,
   pattern: SearchPattern,
 ): (section: StreamedSection, continuation: StreamedSection | null) => number | null {
-  const encoding = source.encodedSections?.encoding;
-  if (!encoding || !canSearchBytes(pattern, encoding)) return () => null;
+  const encoding = source.encodedSections?.encoding ?? 'utf-8';
+  if (!canSearchBytes(pattern, encoding)) return () => null;
 
   let createEncodedText: EncodedTextFactory | undefined;
   return ({ bytes }, continuation) => {
