@@ -1,7 +1,7 @@
 import { AppError } from '../errors';
 import type { Clock } from '../ports/clock';
 
-const TIME_SLICE_MS = 12;
+const TIME_SLICE_MS = 8;
 
 /**
  * Awaited between the steps of a long task. Yields to the UI once the task has used its time slice, and

@@ -5,6 +5,7 @@ import { tolerateDamagedEntry } from './container/damaged-entries';
 import type { EpubPublication } from './epub-publication';
 import { isLongItem } from './item-reader';
 import { readTableOfContents, type ContentsEntry } from './table-of-contents';
+import { buildTextCache } from './text-cache';
 
 const ENTRIES_PER_STEP = 250;
 const MAX_DERIVED_TITLE_LENGTH = 40;
@@ -48,6 +49,7 @@ export async function* scanEpubChapters(
   }
 
   await cacheLongItems(publication, checkpoint);
+  await buildTextCache(publication, checkpoint);
   yield {
     chapters: [],
     firstChapterIndex: state.chapterCount,

@@ -8,7 +8,7 @@ import { tolerateDamagedEntry } from './container/damaged-entries';
 import { EpubArchive } from './container/epub-archive';
 import { readPackageDocument, type PackageDocument, type SpineItem } from './container/package-document';
 import { parseStyleSheet, type StyleSheet } from './content/style-sheet';
-import type { JsonCache } from './json-cache';
+import type { DerivedCache } from './derived-cache';
 
 const INDEX_CACHE_KEY = 'index';
 const MAX_STYLE_SHEET_BYTES = 512 * 1024;
@@ -36,14 +36,14 @@ export async function buildEpubIndex(
   return { spine, resourceEntries, navEntry, ncxEntry, styleSheetsByCrc };
 }
 
-export function saveEpubIndex(cache: JsonCache, index: EpubIndex): Promise<void> {
+export function saveEpubIndex(cache: DerivedCache, index: EpubIndex): Promise<void> {
   return cache.writeValue(INDEX_CACHE_KEY, index);
 }
 
 /** Returns the cached index of `source`, and rebuilds it if it is missing. */
 export async function loadEpubIndex(
   source: ByteSource,
-  cache: JsonCache,
+  cache: DerivedCache,
   checkpoint: Checkpoint,
 ): Promise<EpubIndex> {
   const cachedIndex = await cache.readValue<EpubIndex>(INDEX_CACHE_KEY);

@@ -11,7 +11,7 @@ import { parseItemSections } from './content/item-parser';
 import type { StyleSheetFinder } from './content/style-resolver';
 import type { EpubIndex } from './epub-index';
 import { ItemReader } from './item-reader';
-import type { JsonCache } from './json-cache';
+import type { DerivedCache } from './derived-cache';
 import { createReadAheadSource } from './read-ahead-source';
 import { SpineMap, type IndexedItem } from './spine-map';
 
@@ -26,7 +26,7 @@ export class EpubPublication {
   constructor(
     source: ByteSource,
     readonly index: EpubIndex,
-    private readonly cache: JsonCache,
+    readonly cache: DerivedCache,
     readonly checkpoint: Checkpoint,
   ) {
     const entries = index.resourceEntries.concat(index.spine.map(({ entry }) => entry));

@@ -4,6 +4,7 @@ import { scanEpubChapters } from './chapter-scan';
 import { parseLinkTarget } from './container/hrefs';
 import { EpubImages } from './epub-images';
 import type { EpubPublication } from './epub-publication';
+import { readTextCache } from './text-cache';
 
 const OPEN_IMAGE_COUNT = 32;
 
@@ -15,6 +16,7 @@ export function createEpubSource(publication: EpubPublication): TextSource {
     format: 'epub',
     sectionCount: spine.sectionCount,
     encodedSections: null,
+    readCachedTexts: () => readTextCache(publication),
     resources: {
       openImage: (resourcePath) => openImages.getOrLoad(resourcePath, () => images.openImage(resourcePath)),
       async resolveLink(link) {

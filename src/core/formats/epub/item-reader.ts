@@ -4,7 +4,7 @@ import type { Checkpoint } from '../../async/checkpoint';
 import { createSerialQueue } from '../../async/serial-queue';
 import { AppError } from '../../errors';
 import type { Anchor, ItemSection } from './content/section-buffer';
-import type { JsonCache } from './json-cache';
+import type { DerivedCache } from './derived-cache';
 
 /** A segment is the unit of caching. An item of one segment parses too quickly to be worth a cache file. */
 const SECTIONS_PER_SEGMENT = 8;
@@ -13,7 +13,7 @@ const SEGMENTS_IN_MEMORY = 2;
 interface ItemReaderOptions {
   sectionCount: number;
   parseSections: () => AsyncIterator<ItemSection, void>;
-  cache: JsonCache;
+  cache: DerivedCache;
   cacheKeyPrefix: string;
   checkpoint: Checkpoint;
 }
