@@ -11,7 +11,6 @@ export const COMIC_READING_MODES = ['webtoon', 'paged', 'manga'] as const;
 export type ComicReadingMode = (typeof COMIC_READING_MODES)[number];
 
 export const READING_MODES = [...TEXT_READING_MODES, ...COMIC_READING_MODES] as const;
-export type ReadingMode = (typeof READING_MODES)[number];
 
 export const TEXT_ENCODINGS = [
   'utf-8',

@@ -16,7 +16,7 @@ export function createLibraryEvents() {
   };
 }
 
-export type LibraryEvents = ReturnType<typeof createLibraryEvents>;
+type LibraryEvents = ReturnType<typeof createLibraryEvents>;
 
 /** The first parameter of every use case. */
 export interface LibraryContext {

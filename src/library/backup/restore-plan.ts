@@ -26,7 +26,7 @@ export interface BookPlan {
   coverPath: string | null;
 }
 
-export interface FontPlan {
+interface FontPlan {
   record: BackupRecord<'fonts'>;
   fontId: string;
   path: string;

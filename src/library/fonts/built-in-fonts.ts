@@ -3,7 +3,7 @@ import type { FontRegistry } from '../../core/ports/fonts';
 import { DEFAULT_FONT_ID, SYSTEM_FONT_ID } from '../../core/preferences';
 
 /** The ids of the fonts that exist on every platform. Stored settings hold them. */
-export type StandardFontId =
+type StandardFontId =
   typeof DEFAULT_FONT_ID | typeof SYSTEM_FONT_ID | 'system-serif' | 'bundled-serif' | 'system-monospace';
 
 /** The UI translates the name of a standard font. A font of one platform brings its own. */

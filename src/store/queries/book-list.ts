@@ -7,7 +7,7 @@ import type { Orm } from '../database';
 import { books, type Book } from '../schema/books';
 
 export const READING_STATUSES = ['unread', 'reading', 'finished'] as const;
-export type ReadingStatus = (typeof READING_STATUSES)[number];
+type ReadingStatus = (typeof READING_STATUSES)[number];
 
 export interface BookFilter {
   searchText: string;

@@ -11,7 +11,7 @@ const REQUIRED_TABLE_BYTES = { cmap: 4, head: 54, hhea: 36, hmtx: 4, maxp: 6 };
 const HEAD_MAGIC_OFFSET = 12;
 const HEAD_MAGIC_NUMBER = 0x5f0f3cf5;
 
-export interface SfntTable {
+interface SfntTable {
   offset: number;
   length: number;
 }
