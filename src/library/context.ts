@@ -11,6 +11,8 @@ export function createLibraryEvents() {
     bookClosing: createEmitter<{ bookId: string }>(),
     chaptersChanged: createEmitter<{ bookId: string }>(),
     bookmarksChanged: createEmitter<{ bookId: string }>(),
+    /** The user is waiting for a result, so background scans should pause. A long task emits it repeatedly. */
+    foregroundTaskRunning: createEmitter(),
     /** A task that no screen awaits has failed. The shell shows the error. */
     backgroundTaskFailed: createEmitter<unknown>(),
   };

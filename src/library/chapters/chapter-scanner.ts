@@ -6,8 +6,8 @@ import type { Book } from '../../store/schema/books';
 import type { LibraryContext } from '../context';
 import { scanBook } from './scan-book';
 
-/** A request comes just before a first page is laid out, so long scans pause for this time after it. */
-const FIRST_PAGE_PAUSE_MS = 400;
+/** Long scans pause for this time after a foreground task, and after a request, which precedes a first page. */
+const FOREGROUND_PAUSE_MS = 400;
 const MIN_PAUSED_FILE_BYTES = 256 * 1024;
 
 interface ScanRequest {
@@ -21,9 +21,10 @@ export class ChapterScanner {
   /** Unfinished requests, the most urgent first. */
   private requests: ScanRequest[] = [];
   private activeScan: { request: ScanRequest; controller: AbortController } | null = null;
-  private lastStartTime = -Infinity;
+  private pauseStartTime = -Infinity;
 
   constructor(private readonly context: LibraryContext) {
+    context.events.foregroundTaskRunning.subscribe(() => this.pauseLongScans());
     context.events.bookClosing.subscribe(({ bookId }) => {
       for (const request of this.removeRequests(({ book }) => book.id === bookId)) request.resolve();
       this.scheduleScan();
@@ -32,7 +33,7 @@ export class ChapterScanner {
 
   /** Starts or resumes the scan of `bookId` in the background, unless it has ended. */
   startScan(bookId: string): void {
-    this.lastStartTime = this.context.platform.clock.now();
+    this.pauseLongScans();
     this.completeScan(bookId).catch((error) => {
       // A book that was deleted in the meantime needs no chapters.
       if (!isAppError(error, 'book-missing')) this.context.events.backgroundTaskFailed.emit(error);
@@ -51,6 +52,10 @@ export class ChapterScanner {
       this.requests.splice(moreUrgentCount, 0, { book, resolve, reject });
       this.scheduleScan();
     });
+  }
+
+  private pauseLongScans(): void {
+    this.pauseStartTime = this.context.platform.clock.now();
   }
 
   /** Runs the first request. A scan that it interrupts resumes later from its last stored step. */
@@ -83,9 +88,11 @@ export class ChapterScanner {
     const { clock } = this.context.platform;
     const checkpoint = createCheckpoint(clock, signal);
     if (book.fileSize < MIN_PAUSED_FILE_BYTES) return checkpoint;
+    const getRemainingPauseMs = () => FOREGROUND_PAUSE_MS - Math.abs(clock.now() - this.pauseStartTime);
     return async () => {
-      const pauseMs = FIRST_PAGE_PAUSE_MS - Math.abs(clock.now() - this.lastStartTime);
-      if (pauseMs > 0 && !signal.aborted) await new Promise((resolve) => setTimeout(resolve, pauseMs));
+      while (getRemainingPauseMs() > 0 && !signal.aborted) {
+        await new Promise((resolve) => setTimeout(resolve, getRemainingPauseMs()));
+      }
       await checkpoint();
     };
   }

@@ -116,7 +116,7 @@ export class BookSearch {
   }
 
   private async runSearch(): Promise<void> {
-    const { database, platform } = this.context;
+    const { database, platform, events } = this.context;
     const { clock } = platform;
     const { book, document } = this.session.store.getState();
     this.controller = new AbortController();
@@ -126,12 +126,14 @@ export class BookSearch {
       if (!signal.aborted) this.store.setState(changes);
     };
 
+    events.foregroundTaskRunning.emit();
     updateState({ status: 'running' });
     try {
       const pattern = createSearchPattern(this.store.getState().query, document.paragraphOptions);
       const results = new SearchResults(await loadEditedBook(database.orm, book, document.source), pattern);
       let updateTime = clock.now();
       for await (const summary of searchSections(results.book, pattern, createCheckpoint(clock, signal))) {
+        events.foregroundTaskRunning.emit();
         results.addSummary(summary);
         if (Math.abs(clock.now() - updateTime) < UPDATE_INTERVAL_MS) continue;
         updateTime = clock.now();
