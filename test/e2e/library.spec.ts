@@ -127,3 +127,12 @@ test('deleting all books at once empties the library', async ({ page }) => {
   await getButton(page.getByRole('dialog', { name: 'Delete 2 books?' }), 'Delete').click();
   await expect(page.getByText('No books yet')).toBeVisible();
 });
+
+test('the library is sorted again before the reader leaves, so that no card moves after Back', async ({
+  page,
+}) => {
+  await launchWithBooks(page, ['Anchor', 'Beacon']);
+  await expectBookTitles(page, ['Anchor', 'Beacon']);
+  await openTextBook(page, 'Beacon');
+  await expectBookTitles(page, ['Beacon', 'Anchor']);
+});

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCheckpoint } from '../../core/async/checkpoint';
-import { createCoalescingRunner } from '../../core/async/coalescing-runner';
 import { createSerialQueue } from '../../core/async/serial-queue';
 import { COMIC_READING_MODES, type ComicReadingMode } from '../../core/book';
 import { getTileIndexAt } from '../../core/formats/comic/tiles';
@@ -13,6 +12,7 @@ import { getBook, updateBook } from '../../store/queries/books';
 import { getComicPageCount } from '../../store/queries/comic-pages';
 import type { Book } from '../../store/schema/books';
 import type { ComicPage } from '../../store/schema/comic-pages';
+import { createPositionWriter, recordBookOpened } from '../reading/reading-record';
 import type { Services } from '../services';
 import { ComicImages } from './comic-images';
 import { ComicPageList, getSpreadIndex, selectSpreadPages } from './comic-page-list';
@@ -44,7 +44,7 @@ export class ComicSession {
   readonly images: ComicImages;
   /** Orders moves, so that each turn starts where the previous one ended. */
   private readonly enqueue = createSerialQueue();
-  private readonly writeLatestPosition = createCoalescingRunner(() => this.writePosition());
+  private readonly writeLatestPosition: () => Promise<void>;
   private readonly abortController = new AbortController();
   private lastSave: Promise<void> = Promise.resolve();
   private saveTimerId: ReturnType<typeof setTimeout> | undefined;
@@ -67,19 +67,18 @@ export class ComicSession {
       returnPosition: null,
       hasMovedSinceJump: true,
     }));
+    this.writeLatestPosition = createPositionWriter(services, book, () => this.getPositionColumns());
     this.preloadPosition(initialPosition);
   }
 
   /** The caller must `close` the session. */
   static async open(services: Services, bookId: string): Promise<ComicSession> {
-    const { platform, database, events } = services;
+    const { platform, database } = services;
     const book = await getBook(database.orm, bookId);
     const pages = new ComicPageList(database.orm, bookId, await getComicPageCount(database.orm, bookId));
     const position = await resolvePosition(pages, parseComicLocator(book.lastLocator));
     const archive = await platform.documents.openSource(book.filePath);
-    updateBook(database.orm, bookId, { lastOpenedAt: platform.clock.now() }).catch(
-      events.backgroundTaskFailed.emit,
-    );
+    recordBookOpened(services, bookId);
     return new ComicSession(services, book, pages, archive, position);
   }
 
@@ -167,13 +166,9 @@ export class ComicSession {
     this.lastSave = this.writeLatestPosition().catch(this.services.events.backgroundTaskFailed.emit);
   }
 
-  private writePosition(): Promise<void> {
+  private getPositionColumns() {
     const { locator, progress } = this.getStoredPosition();
-    return updateBook(this.services.database.orm, this.book.id, {
-      lastLocator: locator,
-      progress,
-      positionSavedAt: this.services.platform.clock.now(),
-    });
+    return { lastLocator: locator, progress, positionSavedAt: this.services.platform.clock.now() };
   }
 }
 

@@ -1,7 +1,8 @@
 import type { FileSource } from '../../core/ports/files';
-import { getBook, updateBook } from '../../store/queries/books';
+import { getBook } from '../../store/queries/books';
 import type { ChapterScanner } from '../chapters/chapter-scanner';
 import type { LibraryContext } from '../context';
+import { recordBookOpened } from './reading-record';
 import { TextSession } from './text-session';
 
 /** One user's hold on a session. The session closes when its last lease is released. */
@@ -61,15 +62,13 @@ export class TextSessionRegistry {
   }
 
   private async openSession(bookId: string): Promise<OpenSession> {
-    const { platform, database, events } = this.context;
+    const { platform, database } = this.context;
     await this.lastClosing;
     const book = await getBook(database.orm, bookId);
     const file = await platform.documents.openSource(book.filePath);
     try {
       const session = await TextSession.open(this.context, book, file);
-      updateBook(database.orm, bookId, { lastOpenedAt: platform.clock.now() }).catch(
-        events.backgroundTaskFailed.emit,
-      );
+      recordBookOpened(this.context, bookId);
       this.chapterScanner.startScan(bookId);
       return { session, file };
     } catch (error) {

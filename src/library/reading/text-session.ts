@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createCoalescingRunner } from '../../core/async/coalescing-runner';
 import { createSerialQueue } from '../../core/async/serial-queue';
 import type { TextReadingMode } from '../../core/book';
 import type { ByteSource } from '../../core/ports/files';
@@ -18,6 +17,7 @@ import {
   type StoredPosition,
 } from './book-document';
 import { openTextSource } from './open-text-source';
+import { createPositionWriter } from './reading-record';
 
 export interface TextSessionState extends BookDocument {
   /** The reading position. Only navigation moves it; a new layout does not. */
@@ -51,7 +51,7 @@ export class TextSession {
   readonly store: StoreApi<TextSessionState>;
   /** Orders moves and reloads, so that a position is converted by the document that it belongs to. */
   private readonly enqueue = createSerialQueue();
-  private readonly savePosition = createCoalescingRunner(() => this.writePosition());
+  private readonly savePosition: () => Promise<void>;
   private lastSave: Promise<void> = Promise.resolve();
   private positionSavedAt: number | null;
 
@@ -63,6 +63,7 @@ export class TextSession {
     this.bookId = initialState.book.id;
     this.positionSavedAt = initialState.book.positionSavedAt;
     this.store = createStore(() => initialState);
+    this.savePosition = createPositionWriter(context, initialState.book, () => this.getPositionColumns());
   }
 
   /** `file` is the book's file. The caller closes it after the session's last use. */
@@ -192,15 +193,15 @@ export class TextSession {
     this.lastSave = this.savePosition().catch(this.context.events.backgroundTaskFailed.emit);
   }
 
-  private writePosition(): Promise<void> {
+  private getPositionColumns() {
     const { position, pageNumber } = this.store.getState();
-    return updateBook(this.context.database.orm, this.bookId, {
+    return {
       lastLocator: position.locator,
       locatorEncoding: position.encoding,
       progress: position.progress,
       pageNumber,
       positionSavedAt: this.positionSavedAt,
-    });
+    };
   }
 }
 

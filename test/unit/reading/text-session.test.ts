@@ -91,3 +91,15 @@ test('a book whose file is gone reports the missing file', async () => {
     kind: 'file-missing',
   });
 });
+
+test('the library is notified of a move only if it changes the whole percent', async () => {
+  const { services, session } = await openNovel();
+  const notifiedProgresses = [];
+  for (const progress of [0.505, 0.508, 0.515]) {
+    const unsubscribe = services.events.booksChanged.subscribe(() => notifiedProgresses.push(progress));
+    await jumpToProgress(session, progress);
+    await session.flushPosition();
+    unsubscribe();
+  }
+  expect(notifiedProgresses).toEqual([0.505, 0.515]);
+});

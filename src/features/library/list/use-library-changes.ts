@@ -2,59 +2,42 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { createEmitter, type Unsubscribe } from '../../../core/async/emitter';
-import type { TextSession } from '../../../library/reading/text-session';
 import { useServices } from '../../../library/services-context';
-import { findLastReadBook } from '../../../store/queries/book-list';
-import { formatPercent } from '../../../ui/strings/format';
+
+/** Long enough for a reader to draw its first page, and too short for anyone to leave it. */
+const COVERED_DELAY_MS = 250;
 
 /**
- * Returns a function that subscribes to everything that changes what the library shows. Nothing is reported
- * while another screen is in front; returning to the library is itself a change.
+ * Returns a function that subscribes to the changes of the library. They are also reported while a reader covers
+ * it, so that no card moves under a finger after the return.
  */
 export function useLibraryChanges(): (listener: () => void) => Unsubscribe {
-  const { database, events, textSessions } = useServices();
+  const { events } = useServices();
   const navigation = useNavigation();
   const [changed] = useState(() => createEmitter());
 
   useEffect(() => {
-    let stopWatching: Unsubscribe | undefined;
-    let wasCovered = false;
+    let timerId: ReturnType<typeof setTimeout> | undefined;
 
-    function emitIfFocused() {
-      if (navigation.isFocused()) changed.emit();
-    }
-
-    async function handleReturn() {
-      const lastReadBook = await findLastReadBook(database.orm);
-      const session = lastReadBook && (await textSessions.findSession(lastReadBook.id));
-      await session?.flushPosition();
+    function reportChange() {
+      clearTimeout(timerId);
+      timerId = undefined;
       changed.emit();
-      stopWatching?.();
-      // Read-aloud goes on moving the position after the reader has closed.
-      stopWatching = session && watchSavedPercent(session, emitIfFocused);
     }
 
-    const subscriptions = [
-      events.booksChanged.subscribe(emitIfFocused),
-      navigation.addListener('blur', () => (wasCovered = true)),
-      navigation.addListener(
-        'focus',
-        () => wasCovered && handleReturn().catch(events.backgroundTaskFailed.emit),
-      ),
-    ];
+    const unsubscribeFromBooks = events.booksChanged.subscribe(() => {
+      if (navigation.isFocused()) reportChange();
+      else timerId ??= setTimeout(reportChange, COVERED_DELAY_MS);
+    });
+    const unsubscribeFromFocus = navigation.addListener('focus', () => {
+      if (timerId !== undefined) reportChange();
+    });
     return () => {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      stopWatching?.();
+      unsubscribeFromBooks();
+      unsubscribeFromFocus();
+      clearTimeout(timerId);
     };
-  }, [changed, database, events, navigation, textSessions]);
+  }, [changed, events, navigation]);
 
   return changed.subscribe;
-}
-
-function watchSavedPercent(session: TextSession, onSaved: () => void): Unsubscribe {
-  return session.store.subscribe(async ({ position }, previous) => {
-    if (formatPercent(position.progress) === formatPercent(previous.position.progress)) return;
-    await session.flushPosition();
-    onSaved();
-  });
 }
