@@ -10,15 +10,15 @@ import { EmptyState } from '../screen/empty-state';
 import { contentsStrings } from '../strings/contents';
 import { useStrings } from '../strings/language-context';
 import { SPACING } from '../theme/tokens';
-import { ContentsRow } from './contents-row';
+import { CONTENTS_ROW_HEIGHT, ContentsRow } from './contents-row';
 import { formatIssueNumbers, NumberingNotice } from './numbering-notice';
 
 /** The number of rows that stay visible above the one that the list scrolls to. */
 const CONTEXT_ROW_COUNT = 2;
 
 interface ContentsListProps<Entry extends NumberedEntry> {
-  /** Must be memoized. */
-  entries: readonly Entry[];
+  /** Must be memoized. An entry is undefined until it has loaded. */
+  entries: readonly (Entry | undefined)[];
   /** The entry that the list opens at, or -1. */
   currentIndex: number;
   getPositionLabel: (entry: Entry) => string;
@@ -35,14 +35,17 @@ export function ContentsList<Entry extends NumberedEntry>(props: ContentsListPro
   const isFiltered = filterKey !== '';
 
   const titleKeys = useMemo(
-    () => (isFiltered ? entries.map(({ title }) => createFilterKey(title)) : []),
+    () => (isFiltered ? entries.map((entry) => entry && createFilterKey(entry.title)) : []),
     [entries, isFiltered],
   );
   const visibleEntries = useMemo(
     () => (filterKey === '' ? entries : entries.filter((_, index) => titleKeys[index]?.includes(filterKey))),
     [entries, titleKeys, filterKey],
   );
-  const issues = useMemo(() => findNumberingIssues(entries), [entries]);
+  const issues = useMemo(
+    () => (entries.every((entry) => entry !== undefined) ? findNumberingIssues(entries) : []),
+    [entries],
+  );
   const issueByEntry = useMemo(
     () => new Map(issues.map((issue) => [entries[issue.entryIndex], issue])),
     [entries, issues],
@@ -52,7 +55,8 @@ export function ContentsList<Entry extends NumberedEntry>(props: ContentsListPro
   const shownIssue = noticePressCount > 0 ? issues[(noticePressCount - 1) % issues.length] : undefined;
   const targetIndex = shownIssue?.entryIndex ?? currentIndex;
 
-  function renderEntry({ item: entry }: { item: Entry }) {
+  function renderEntry({ item: entry }: { item: Entry | undefined }) {
+    if (!entry) return <View style={styles.pendingRow} />;
     const issue = issueByEntry.get(entry);
     return (
       <ContentsRow
@@ -77,9 +81,6 @@ export function ContentsList<Entry extends NumberedEntry>(props: ContentsListPro
           returnKeyType="search"
         />
       </View>
-      {issues.length > 0 && !isFiltered && (
-        <NumberingNotice issues={issues} onPress={() => setNoticePressCount(noticePressCount + 1)} />
-      )}
       {visibleEntries.length === 0 ? (
         <EmptyState title={strings.noFilterMatches} message={strings.noFilterMatchesHint} />
       ) : (
@@ -92,6 +93,10 @@ export function ContentsList<Entry extends NumberedEntry>(props: ContentsListPro
           keyboardShouldPersistTaps="handled"
         />
       )}
+      {/* Below the list, so that no row moves when it appears. */}
+      {issues.length > 0 && !isFiltered && (
+        <NumberingNotice issues={issues} onPress={() => setNoticePressCount(noticePressCount + 1)} />
+      )}
     </>
   );
 }
@@ -102,5 +107,6 @@ function createFilterKey(text: string): string {
 }
 
 const styles = StyleSheet.create({
+  pendingRow: { height: CONTENTS_ROW_HEIGHT },
   filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { AppText } from '../controls/app-text';
 import { useTheme } from '../theme/theme-context';
 import { PRESSED_OPACITY, SPACING } from '../theme/tokens';
 
+export const CONTENTS_ROW_HEIGHT = 48;
 const MAX_INDENT_DEPTH = 4;
 
 interface ContentsRowProps {
@@ -53,7 +54,7 @@ export function ContentsRow({ title, depth, positionLabel, warning, isCurrent, o
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 48,
+    minHeight: CONTENTS_ROW_HEIGHT,
     paddingRight: SPACING.lg,
     paddingVertical: SPACING.sm,
     flexDirection: 'row',
