@@ -17,9 +17,9 @@ export type MediaLabelTable = Record<UiLanguage, MediaLabels>;
 export class MediaControls {
   /** Null while no book is open. */
   source: { session: TextSession; labels: MediaLabelTable } | null = null;
-  /** Reloads the titles in the narration state, and updates the media session if anything changed. */
+  /** Updates the media session if anything changed. It reads no database, because playback waits for it. */
   readonly refresh = createCoalescingRunner(async () => {
-    const state = await this.loadMediaState();
+    const state = this.getMediaState();
     if (shallow(state, this.shownState)) return;
     const { mediaSession } = this.context.platform.speech;
     this.shownState = undefined;
@@ -38,18 +38,25 @@ export class MediaControls {
     private readonly store: StoreApi<NarrationState>,
   ) {}
 
-  private async loadMediaState(): Promise<MediaState | null> {
+  /** Reloads the titles in the narration state, and shows them in the media session. */
+  async reloadTitles(): Promise<void> {
+    const { source } = this;
+    if (!source) return;
+    const titles = await loadTitles(this.context, source.session);
+    if (source !== this.source) return;
+    this.store.setState(titles);
+    await this.refresh();
+  }
+
+  private getMediaState(): MediaState | null {
     const { source, context } = this;
     if (!source) return null;
-    const titles = await loadTitles(context, source.session);
-    if (source !== this.source) return null;
-    this.store.setState(titles);
-
+    const { bookTitle, chapterTitle, isPlaying } = this.store.getState();
     const { uiLanguage } = context.preferences.store.getState().app;
     return {
-      title: titles.bookTitle,
-      subtitle: titles.chapterTitle,
-      isPlaying: this.store.getState().isPlaying,
+      title: bookTitle,
+      subtitle: chapterTitle,
+      isPlaying,
       labels: source.labels[resolveUiLanguage(uiLanguage, context.platform.deviceSettings.getLanguages())],
     };
   }

@@ -47,6 +47,7 @@ export class NarrationService {
     events.bookClosing.subscribe(({ bookId }) => {
       if (bookId === this.store.getState().bookId) this.stop();
     });
+    events.booksChanged.subscribe(() => this.mediaControls.reloadTitles().catch(this.reportError));
     preferences.store.subscribe(({ app }, previous) => {
       if (app.uiLanguage !== previous.app.uiLanguage) this.mediaControls.refresh().catch(this.reportError);
     });
@@ -149,7 +150,7 @@ export class NarrationService {
       shouldSleepBefore: (sentence) => this.sleepTimer.shouldSleepBefore(sentence),
       onSentenceStart: (sentence) => {
         this.sleepTimer.addMarkIfDue(session, sentence).catch(this.reportError);
-        this.mediaControls.refresh().catch(this.reportError);
+        this.mediaControls.reloadTitles().catch(this.reportError);
       },
       onSleep: () => this.expireSleepTimer(),
       onBookEnd: () => {

@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 
+import { renameBook } from '../../../src/library/collection/rename-book';
 import { mediaLabels } from '../../../src/ui/strings/read-aloud';
 import { importBook } from '../../support/import-book';
 import { createNarrationHarness, flushPromises, generateLines, startNarration } from './narration-harness';
@@ -166,4 +167,12 @@ describe('failures', () => {
     await harness.sendCommands('play');
     expect(harness.getQueuedTexts()[0]).toBe('Line 2 ends.');
   });
+});
+
+test('renaming a paused book renames it in the player', async () => {
+  const { services, narration, bookId } = await startNarration(generateLines(3));
+  await narration.pause();
+  await renameBook(services, bookId, 'Lighthouse');
+  await flushPromises();
+  expect(narration.store.getState().bookTitle).toBe('Lighthouse');
 });
