@@ -11,6 +11,7 @@ import { EditPageScreen } from '../features/text-reader/editing/edit-page-screen
 import { ExportFlow } from '../features/text-reader/editing/export-flow';
 import { MiniPlayer } from '../features/text-reader/read-aloud/mini-player';
 import { NarrationNotices } from '../features/text-reader/read-aloud/narration-notices';
+import { NowPlayingBar } from '../features/text-reader/read-aloud/now-playing-bar';
 import { SearchScreen } from '../features/text-reader/search/search-screen';
 import { TextReaderScreen } from '../features/text-reader/text-reader-screen';
 import type { RouteParams } from '../ui/routes';
@@ -61,6 +62,7 @@ export const RootStack = memo(function RootStack() {
               key={props.route.params.bookId}
               {...props}
               endOfBookOffer={<NextVolumeOffer bookId={props.route.params.bookId} />}
+              playerBar={<NowPlayingBar />}
             />
           )}
         </Stack.Screen>

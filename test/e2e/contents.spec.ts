@@ -94,3 +94,14 @@ test('removing a bookmark from the list can be undone', async ({ page }) => {
   await getButton(page, 'Undo').click();
   await expect(page.getByTestId('bookmark-entry')).toContainText(SAMPLE_TEXTS.cp949);
 });
+
+test('the way back from a jump covers no text', async ({ page }) => {
+  await launchWithTextBook(page, 'keeper.txt', generateNovel({ language: 'en' }));
+  await pressBarButton(page, 'Contents');
+  await getButton(page, 'Chapter 2').click();
+  const { y, height } = (await getReaderPage(page).boundingBox())!;
+  const spaceBelowGlyphs = 6;
+  await expect
+    .poll(async () => (await getButton(page, 'Return to 0%').boundingBox())?.y)
+    .toBeGreaterThanOrEqual(y + height - spaceBelowGlyphs);
+});

@@ -151,3 +151,13 @@ test('reverts an edit from the list', async ({ page }) => {
   await getButton(page, 'Back').click();
   await expect(getReaderPage(page)).toContainText('was dark');
 });
+
+test('Replace all leaves out parts of longer words, until "Whole words only" is off', async ({ page }) => {
+  await launchWithTextBook(page, 'Names.txt', 'Ann cannot find Ann’s annual pass.');
+  await searchBook(page, 'Ann');
+  await getButton(page, 'Replace all').click();
+  await page.getByRole('textbox', { name: 'Replace with' }).fill('Anne');
+  await expect(getButton(page, 'Replace 2 matches')).toBeVisible();
+  await page.getByRole('switch', { name: 'Whole words only' }).click();
+  await expect(getButton(page, 'Replace 4 matches')).toBeVisible();
+});

@@ -1,5 +1,7 @@
+import { createComic } from '../fixtures/comics';
 import {
   expectNoAxeViolations,
+  getBookCard,
   getButton,
   getReaderPage,
   importFiles,
@@ -215,4 +217,14 @@ test('an engine error shows a message and offers Play', async ({ page }) => {
   await page.evaluate(() => window.fakeSpeechEngine.finishUtterance('error'));
   await expect(page.getByText('The speech engine reported an error')).toBeVisible();
   await expect(getButton(page, 'Play')).toBeVisible();
+});
+
+test('the comic reader can pause playback', async ({ page }) => {
+  await launchWithFakeSpeech(page);
+  await startReadingAloud(page);
+  await pressBarButton(page, 'Back');
+  await importFiles(page, { 'Lantern.cbz': createComic(2) });
+  await getBookCard(page, 'Lantern').click();
+  await pressBarButton(page, 'Pause');
+  await expect.poll(() => getPlaybackState(page)).toBe('paused');
 });

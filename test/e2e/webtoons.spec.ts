@@ -42,11 +42,17 @@ async function expectFirstTileTop(page: Page, expectedTop: number) {
   await expect.poll(async () => (await listVisibleTiles(page))[0]?.top).toBe(expectedTop);
 }
 
+/** Waits until the scroll is stored, because until then its event can still hide the bars. */
+async function scrollOneStep(page: Page) {
+  await page.keyboard.press('ArrowRight');
+  await expectFirstTileTop(page, -SCROLL_STEP);
+  await expect(getBookCard(page)).toContainText(/[1-9]%/);
+}
+
 /** Opens a 690 x 31,200 strip, and scrolls until its first two tiles meet on screen. */
 async function scrollIntoTallStrip(page: Page) {
   await launchWithComic(page, createTallWebtoon());
-  await page.keyboard.press('ArrowRight');
-  await expectFirstTileTop(page, -SCROLL_STEP);
+  await scrollOneStep(page);
 }
 
 test('a 690 × 31,200 strip is drawn in tiles of full resolution, without a gap', async ({ page }) => {
@@ -89,10 +95,21 @@ test('a zoomed webtoon scrolls on to its end', async ({ page }) => {
 
 test('in Paged mode a strip keeps its position, and a swipe turns to the next', async ({ page }) => {
   await launchWithComic(page, createZip(createPageEntries(2, { width: 39, height: 400 })));
-  await page.keyboard.press('ArrowRight');
-  await expectFirstTileTop(page, -SCROLL_STEP);
+  await scrollOneStep(page);
   await setReadingMode(page, 'Paged');
   await expectFirstTileTop(page, -SCROLL_STEP);
   await swipeScreen(page, 'left');
   await expect(getPageLabel(page)).toHaveText('2/2');
+});
+
+test('a volume key pressed as the first page appears is not dropped', async ({ page }) => {
+  await page.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[data-testid=comic-page]')) return;
+      observer.disconnect();
+      window.dispatchEvent(new KeyboardEvent('keydown', { key: 'ArrowRight' }));
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await launchWithComic(page, SLICES);
+  await expectFirstTileTop(page, -SCROLL_STEP);
 });

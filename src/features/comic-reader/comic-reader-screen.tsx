@@ -24,6 +24,8 @@ type SheetName = 'contents' | 'display';
 interface ComicReaderScreenProps extends ScreenProps<'ComicReader'> {
   /** Floats over the last page. */
   endOfBookOffer: ReactNode;
+  /** Controls a novel that is being read aloud. It shows with the bars. */
+  playerBar: ReactNode;
 }
 
 export function ComicReaderScreen(props: ComicReaderScreenProps) {
@@ -34,7 +36,7 @@ export function ComicReaderScreen(props: ComicReaderScreenProps) {
   );
 }
 
-function ComicReader({ navigation, endOfBookOffer }: ComicReaderScreenProps) {
+function ComicReader({ navigation, endOfBookOffer, playerBar }: ComicReaderScreenProps) {
   const strings = useStrings(readerStrings);
   const { book, store } = useComicSession();
   const isAtEnd = useComicState((state) => state.isAtEnd);
@@ -60,7 +62,6 @@ function ComicReader({ navigation, endOfBookOffer }: ComicReaderScreenProps) {
     <View role="main" style={styles.screen}>
       <ComicContent
         areBarsVisible={areBarsVisible}
-        isCovered={openSheet !== null}
         onToggleBars={() => setAreBarsVisible((isVisible) => !isVisible)}
       />
       <ReaderChrome
@@ -77,6 +78,7 @@ function ComicReader({ navigation, endOfBookOffer }: ComicReaderScreenProps) {
           </ScreenHeader>
         }
         bottomBar={<BottomBar />}
+        dockedBar={areBarsVisible && playerBar}
       >
         {book.lastOpenedAt === null && <MenuHint areBarsVisible={areBarsVisible} />}
         {isAtEnd && endOfBookOffer}

@@ -67,7 +67,6 @@ function TextReader({ navigation, endOfBookOffer, onExport }: TextReaderScreenPr
       <ReaderContent
         isSpeaking={isSpeaking}
         isAutoScrolling={isAutoScrolling}
-        isCovered={openSheet !== null}
         onTurn={hideBars}
         onToggleBars={() => setAreBarsVisible((isVisible) => !isVisible)}
       />
@@ -80,9 +79,9 @@ function TextReader({ navigation, endOfBookOffer, onExport }: TextReaderScreenPr
         {isFirstVisit && <MenuHint areBarsVisible={areBarsVisible} />}
         <EncodingBanner onOpenPicker={() => showSheet('encoding')} />
         {isAtEnd && endOfBookOffer}
+        {isAutoScrolling && <AutoScrollPill onStop={stopAutoScroll} />}
         <JumpReturn areBarsVisible={areBarsVisible} />
         <MatchNavigator />
-        {isAutoScrolling && <AutoScrollPill onStop={stopAutoScroll} />}
       </ReaderChrome>
       {openSheet === 'contents' && <ContentsSheet onClose={closeSheet} />}
       {openSheet === 'display' && (

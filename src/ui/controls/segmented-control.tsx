@@ -17,6 +17,8 @@ interface SegmentedControlProps<Value extends string> {
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
   const { label, options, optionLabels, value, onChange, role = 'radio' } = props;
   const theme = useTheme();
+  // Equal widths, unless a large label needs more. The segments then wrap.
+  const minWidth = `${Math.floor(99 / options.length)}%` as const;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -35,7 +37,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             onPress={() => onChange(option)}
             style={({ pressed }) => [
               styles.segment,
-              { borderColor: theme.fill, backgroundColor: isSelected ? theme.accent : theme.fill },
+              { minWidth, borderColor: theme.fill, backgroundColor: isSelected ? theme.accent : theme.fill },
               pressed && styles.pressed,
             ]}
           >
@@ -55,9 +57,9 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: RADIUS.control },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.xs,
     borderWidth: 3,

@@ -12,8 +12,7 @@ export function OverlayQueueProvider({ children }: { children: ReactNode }) {
 
 /** A UIKit view controller presents one modal at a time and drops a second, so later overlays must wait. */
 export function useIsFirstOverlay(): boolean {
-  const queue = use(OverlayQueueContext);
-  if (!queue) throw new Error('useIsFirstOverlay requires an OverlayQueueProvider');
+  const queue = useOverlayQueue();
   const overlayId = useId();
 
   useLayoutEffect(() => {
@@ -22,4 +21,14 @@ export function useIsFirstOverlay(): boolean {
   }, [queue, overlayId]);
 
   return useStore(queue, (ids) => ids[0] === overlayId);
+}
+
+export function useIsOverlayOpen(): boolean {
+  return useStore(useOverlayQueue(), (ids) => ids.length > 0);
+}
+
+function useOverlayQueue(): StoreApi<readonly string[]> {
+  const queue = use(OverlayQueueContext);
+  if (!queue) throw new Error('useOverlayQueue requires an OverlayQueueProvider');
+  return queue;
 }

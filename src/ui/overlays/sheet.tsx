@@ -76,7 +76,7 @@ function SheetPanel({ title, heightFraction, close, children }: SheetPanelProps)
       <Animated.View style={[styles.panel, panelStyle, animatedStyle]}>
         <GestureDetector gesture={drag}>
           <View style={styles.header}>
-            <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+            <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon={X} color="muted" label={strings.close} onPress={close} />

@@ -59,13 +59,16 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     paddingLeft: SPACING.lg,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADIUS.control,
     boxShadow: FLOATING_SHADOW,
   },
-  texts: { flex: 1, paddingVertical: SPACING.md },
+  // An action that would squeeze the text below this width moves under it.
+  texts: { flex: 1, minWidth: '55%', paddingVertical: SPACING.md },
   textsWithoutAction: { paddingRight: SPACING.lg },
   progress: { marginTop: SPACING.sm },
 });

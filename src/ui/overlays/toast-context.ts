@@ -5,6 +5,9 @@ import { isAppError } from '../../core/errors';
 import { describeError } from '../strings/errors';
 import { LanguageContext } from '../strings/language-context';
 
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 7000;
+
 export interface ToastContent {
   /** A 'progress' toast stays until it is replaced or hidden. The others hide themselves. */
   kind: 'success' | 'info' | 'error' | 'progress';
@@ -30,8 +33,18 @@ export interface ToastApi {
 
 export const ToastContext = createContext<StoreApi<ToastState> | null>(null);
 
+/** The store times each toast, because a host's timer would restart whenever a modal opens or closes. */
 export function createToastStore(): StoreApi<ToastState> {
-  return createStore<ToastState>(() => ({ content: null, hostIds: [] }));
+  const store = createStore<ToastState>(() => ({ content: null, hostIds: [] }));
+  let timerId: ReturnType<typeof setTimeout> | undefined;
+  store.subscribe(({ content }, previous) => {
+    if (content === previous.content) return;
+    clearTimeout(timerId);
+    if (!content || content.kind === 'progress') return;
+    const durationMs = content.kind === 'success' && !content.action ? SHORT_DURATION_MS : LONG_DURATION_MS;
+    timerId = setTimeout(() => store.setState({ content: null }), durationMs);
+  });
+  return store;
 }
 
 export function useToastStore(): StoreApi<ToastState> {

@@ -8,8 +8,6 @@ import { useToastStore, type ToastContent } from './toast-context';
 
 /** Clears the bottom bars of the readers and the library. */
 const BOTTOM_OFFSET = 96;
-const SHORT_DURATION_MS = 2500;
-const LONG_DURATION_MS = 7000;
 
 const TOAST_CONFIG: ToastConfig = {
   card: ({ props, hide }) => <ToastCard content={props as ToastContent} onHide={hide} />,
@@ -29,13 +27,11 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!content) return;
-    const isProgress = content.kind === 'progress';
     Toast.show({
       type: 'card',
       props: content,
-      autoHide: !isProgress,
-      swipeable: !isProgress,
-      visibilityTime: content.kind === 'success' && !content.action ? SHORT_DURATION_MS : LONG_DURATION_MS,
+      autoHide: false,
+      swipeable: content.kind !== 'progress',
       onHide: () => store.setState({ content: null }),
     });
   }, [store, content]);

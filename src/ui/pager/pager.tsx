@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Size } from '../../core/ports/images';
 import type { PageTransition } from '../../core/preferences';
@@ -39,10 +40,14 @@ export function Pager(props: PagerProps) {
   } = props;
   const Slot = SLOT_COMPONENTS[useReducedMotion() ? 'none' : transition];
   const position = useSharedValue(pageIndex);
+  const [settledIndex, setSettledIndex] = useState(pageIndex);
+  // A link or a picture that slides under a finger must not take the tap for the next turn.
+  const isSliding = Slot === SlideSlot && settledIndex !== pageIndex;
 
   useEffect(() => {
     const isAdjacent = Math.abs(position.get() - pageIndex) < 2;
-    position.set(isAdjacent ? withTiming(pageIndex, EASE_OUT_TIMING) : pageIndex);
+    const timing = isAdjacent ? EASE_OUT_TIMING : { duration: 0 };
+    position.set(withTiming(pageIndex, timing, () => scheduleOnRN(setSettledIndex, pageIndex)));
   }, [position, pageIndex]);
 
   // Earlier pages come last, so that a curling page is drawn above the one that it reveals.
@@ -68,7 +73,7 @@ export function Pager(props: PagerProps) {
   return (
     <GestureDetector gesture={swipeGesture}>
       <View style={[styles.viewport, size]}>
-        <View style={[styles.fill, mirrorStyle]}>
+        <View style={[styles.fill, mirrorStyle, isSliding && styles.untouchable]}>
           {mountedSlots.map(({ index, page }) => (
             <Slot key={index} index={index} pageIndex={pageIndex} position={position} size={size}>
               <View aria-hidden={index !== pageIndex} collapsable={false} style={[styles.fill, mirrorStyle]}>
@@ -85,5 +90,6 @@ export function Pager(props: PagerProps) {
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
   fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

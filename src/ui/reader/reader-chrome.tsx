@@ -5,16 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/tokens';
 import { ReaderBar } from './reader-bar';
 
-/** Keeps floating controls above a page's footer while the bottom bar is hidden. */
-const FOOTER_CLEARANCE = 32;
-
 interface ReaderChromeProps {
   areBarsVisible: boolean;
   topBar: ReactNode;
   bottomBar: ReactNode;
   /** A bar that covers the page's footer, and rides on the bottom bar while that shows. */
   dockedBar?: ReactNode;
-  /** Floating controls, stacked above the bottom bar. */
+  /** Floating controls, in rows at the bottom. Without a bar, the last row lies on the footer and hides no text. */
   children?: ReactNode;
 }
 
@@ -36,13 +33,7 @@ export function ReaderChrome({ areBarsVisible, topBar, bottomBar, dockedBar, chi
         {children}
       </View>
       {dockedBar}
-      <View
-        style={[
-          styles.bottomArea,
-          styles.passThrough,
-          { minHeight: insets.bottom + (dockedBar ? 0 : FOOTER_CLEARANCE) },
-        ]}
-      >
+      <View style={[styles.bottomArea, styles.passThrough, { minHeight: insets.bottom }]}>
         <ReaderBar edge="bottom" isVisible={areBarsVisible}>
           {bottomBar}
         </ReaderBar>
@@ -55,10 +46,14 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
   floatingControls: {
     flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
     gap: SPACING.sm,
     padding: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
   bottomArea: { justifyContent: 'flex-end' },
 });

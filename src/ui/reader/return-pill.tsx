@@ -12,22 +12,26 @@ import { FloatingPill } from './floating-pill';
 interface ReturnPillProps {
   /** Names the position before the jump, such as "12%". */
   positionLabel: string;
+  /** Shows only the icon, which leaves room for another pill in the row. */
+  isCompact?: boolean;
   onReturn: () => void;
   onDismiss: () => void;
 }
 
-export function ReturnPill({ positionLabel, onReturn, onDismiss }: ReturnPillProps) {
+export function ReturnPill({ positionLabel, isCompact, onReturn, onDismiss }: ReturnPillProps) {
   const strings = useStrings(readerStrings);
   const common = useStrings(commonStrings);
+  const label = strings.returnTo(positionLabel);
+  if (isCompact) {
+    return (
+      <FloatingPill>
+        <IconButton icon={Undo2} color="accent" label={label} onPress={onReturn} />
+      </FloatingPill>
+    );
+  }
   return (
     <FloatingPill>
-      <Button
-        variant="plain"
-        icon={Undo2}
-        label={strings.returnTo(positionLabel)}
-        onPress={onReturn}
-        style={styles.button}
-      />
+      <Button variant="plain" icon={Undo2} label={label} onPress={onReturn} style={styles.button} />
       <IconButton icon={X} color="muted" label={common.dismiss} onPress={onDismiss} />
     </FloatingPill>
   );

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 
 import type { PlatformPorts } from '../../core/ports/platform';
 import type { TurnDirection } from '../../core/tap-zones';
+import { useIsOverlayOpen } from '../overlays/overlay-queue';
 import { useToast } from '../overlays/toast-context';
 
 interface ReaderDeviceOptions {
@@ -17,7 +18,8 @@ export function useReaderDeviceControls(platform: PlatformPorts, options: Reader
   const { screen, volumeKeys } = platform;
   const { brightness, keepScreenOn } = options;
   const { showError } = useToast();
-  const usesVolumeKeys = useIsFocused() && options.volumeKeys;
+  const isOverlayOpen = useIsOverlayOpen();
+  const usesVolumeKeys = useIsFocused() && !isOverlayOpen && options.volumeKeys;
   const overridesBrightness = brightness !== null;
   const onTurn = useEffectEvent(options.onTurn);
 
@@ -37,7 +39,8 @@ export function useReaderDeviceControls(platform: PlatformPorts, options: Reader
     return () => void screen.setKeepAwake(false).catch(showError);
   }, [screen, keepScreenOn, showError]);
 
-  useEffect(() => {
+  // A layout effect, so that the keys work from the first frame that shows a page.
+  useLayoutEffect(() => {
     if (!usesVolumeKeys) return;
     return volumeKeys.subscribe((key) => onTurn(key === 'down' ? 1 : -1));
   }, [volumeKeys, usesVolumeKeys]);

@@ -4,6 +4,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Size } from '../../core/ports/images';
 
+const TABLET_MIN_SIZE = 600;
+
 const ScreenSizeContext = createContext<Size>({ width: 0, height: 0 });
 
 /** Measures the root view, so that a reader knows its exact size before its first layout. */
@@ -23,6 +25,10 @@ export function ScreenSizeProvider({ children }: { children: ReactNode }) {
 /** Returns the size of a full screen, including the areas under the system bars. */
 export function useScreenSize(): Size {
   return use(ScreenSizeContext);
+}
+
+export function isTabletSize({ width, height }: Size): boolean {
+  return Math.min(width, height) >= TABLET_MIN_SIZE;
 }
 
 const styles = StyleSheet.create({ root: { flex: 1 } });

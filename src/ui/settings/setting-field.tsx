@@ -30,7 +30,7 @@ export function SettingField({ label, valueText, children }: SettingFieldProps) 
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
   value: { fontVariant: ['tabular-nums'] },
 });

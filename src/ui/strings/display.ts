@@ -54,7 +54,7 @@ export const displayStrings = defineStrings({
     indentFirstLine: '첫 줄 들여쓰기',
     turningSection: '페이지 넘김',
     transition: '넘김 효과',
-    transitions: { slide: '밀기', curl: '책장', none: '없음' },
+    transitions: { slide: '밀기', curl: '종이 넘김', none: '없음' },
     oneHandedTaps: '한 손 넘김',
     oneHandedTapsHint: '양쪽 가장자리 모두 다음으로 넘겨요. 뒤로 갈 때는 밀어 주세요.',
     volumeKeys: '볼륨 키로 페이지 넘기기',

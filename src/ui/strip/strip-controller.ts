@@ -50,6 +50,12 @@ export class StripController<Item> {
     this.itemWindow.updateItems().then(() => this.handleItemsUpdated(), this.loadFailed.emit);
   }
 
+  /** Loads the items that a scroll can reach, and keeps a rebase from interrupting the animation. */
+  async prepareScroll(): Promise<void> {
+    await this.itemWindow.updateItems();
+    this.cancelRestTimer();
+  }
+
   cancelRestTimer(): void {
     clearTimeout(this.restTimerId);
   }

@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -36,6 +44,7 @@ interface StripProps<Item> {
 export function Strip<Item>(props: StripProps<Item>) {
   const { source, viewportHeight, renderItem, autoScrollSpeed = 0, isScrollEnabled, testID, ref } = props;
   const [controller] = useState(() => new StripController(source, viewportHeight));
+  const [scrollRequest, setScrollRequest] = useState<{ distance: number } | null>(null);
   const [isDragging, setIsDragging] = useState(false);
   // Android sends no end event for a drag that another gesture takes over.
   if (isDragging && isScrollEnabled === false) setIsDragging(false);
@@ -64,15 +73,21 @@ export function Strip<Item>(props: StripProps<Item>) {
   // The first run also starts the initial load.
   useEffect(() => controller.setDragging(isDragging), [controller, isDragging]);
 
+  // An effect, so that the canvas has grown around the items that `prepareScroll` loaded.
+  useLayoutEffect(() => {
+    if (!scrollRequest) return;
+    const y = itemWindow.getScrollY() + scrollRequest.distance;
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }, [scrollRequest, itemWindow, scrollViewRef, isMotionReduced]);
+
   // A native scroll view clamps a jump that arrives before its content has the new size.
   function repeatPendingJump() {
     if (controller.isJumpPending()) scrollViewRef.current?.scrollTo({ ...scrollTarget, animated: false });
   }
 
   useImperativeHandle(ref, () => ({
-    scrollBy(distance) {
-      scrollViewRef.current?.scrollTo({ y: itemWindow.getScrollY() + distance, animated: !isMotionReduced });
-    },
+    scrollBy: (distance) =>
+      controller.prepareScroll().then(() => setScrollRequest({ distance }), props.onError),
     getMountedItems: () => items.map((placed) => ({ ...placed, top: placed.top - itemWindow.getScrollY() })),
   }));
 

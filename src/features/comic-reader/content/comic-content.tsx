@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { match } from 'ts-pattern';
+import { useStore } from 'zustand';
 
 import { isTallStrip } from '../../../core/formats/comic/page-shapes';
 import { fitSpread } from '../../../core/formats/comic/spread-layout';
@@ -24,14 +25,13 @@ const IMMEDIATE_TAP_FRACTION = 0.18;
 
 interface ComicContentProps {
   areBarsVisible: boolean;
-  /** Whether a sheet is open over the pages. */
-  isCovered: boolean;
   onToggleBars: () => void;
 }
 
 /** The pages in the book's reading mode, and the gestures and keys that move through them. */
-export function ComicContent({ areBarsVisible, isCovered, onToggleBars }: ComicContentProps) {
-  const { platform } = useServices();
+export function ComicContent({ areBarsVisible, onToggleBars }: ComicContentProps) {
+  const { platform, narration } = useServices();
+  const isSpeaking = useStore(narration.store, (state) => state.isPlaying);
   const { showError } = useToast();
   const session = useComicSession();
   const prefs = useReaderPrefs(session.book.id);
@@ -71,7 +71,7 @@ export function ComicContent({ areBarsVisible, isCovered, onToggleBars }: ComicC
   useReaderDeviceControls(platform, {
     brightness: prefs.brightness,
     keepScreenOn: prefs.keepScreenOn,
-    volumeKeys: prefs.volumeKeys && !isCovered,
+    volumeKeys: prefs.volumeKeys && !isSpeaking,
     onTurn: scrollOrTurnPage,
   });
 

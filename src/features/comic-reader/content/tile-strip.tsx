@@ -55,10 +55,11 @@ export function TileStrip(props: TileStripProps) {
   useImperativeHandle(isCurrent ? stripRef : null, () => ({
     scrollScreen(direction) {
       const viewport = viewportRef.current;
-      if (!viewport) return false;
-      const { pageIndex, offsetY } = getPositionInTile(viewport.top.item, viewport.top.offset, width);
-      const isAtStart = offsetY < 1 && pageIndex === (singlePage?.index ?? 0);
-      if (direction === 1 ? viewport.isAtEnd : isAtStart) return false;
+      if (viewport) {
+        const { pageIndex, offsetY } = getPositionInTile(viewport.top.item, viewport.top.offset, width);
+        const isAtStart = offsetY < 1 && pageIndex === (singlePage?.index ?? 0);
+        if (direction === 1 ? viewport.isAtEnd : isAtStart) return false;
+      }
       scrollerRef.current?.scrollBy(direction * SCROLL_STEP_FRACTION * height);
       return true;
     },

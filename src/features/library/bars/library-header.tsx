@@ -7,6 +7,7 @@ import { useServices } from '../../../library/services-context';
 import { AppText } from '../../../ui/controls/app-text';
 import { Button } from '../../../ui/controls/button';
 import { IconButton } from '../../../ui/controls/icon-button';
+import { LiveText } from '../../../ui/controls/live-text';
 import { commonStrings } from '../../../ui/strings/common';
 import { useStrings } from '../../../ui/strings/language-context';
 import { libraryStrings } from '../../../ui/strings/library';
@@ -62,10 +63,10 @@ export function SelectionHeader({ selectedCount, onSelectAll, onDone }: Selectio
   const strings = useStrings(libraryStrings);
   const common = useStrings(commonStrings);
   return (
-    <View style={styles.header}>
-      <AppText role="heading" aria-live="polite" variant="title" style={styles.title}>
+    <View style={[styles.header, styles.selectionHeader]}>
+      <LiveText role="heading" variant="title" containerStyle={styles.count}>
         {strings.selectedCount(selectedCount)}
-      </AppText>
+      </LiveText>
       <Button variant="plain" label={strings.selectAll} onPress={onSelectAll} style={styles.button} />
       <Button variant="plain" label={common.done} onPress={onDone} style={styles.button} />
     </View>
@@ -80,6 +81,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  selectionHeader: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   title: { flex: 1 },
+  count: { flexGrow: 1 },
   button: { paddingHorizontal: SPACING.md, gap: SPACING.xs },
 });

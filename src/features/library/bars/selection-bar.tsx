@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },

@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LibraryLayout, LibrarySort } from '../../../core/preferences';
 import { usePreferences } from '../../../library/services-context';
 import type { BookSummary } from '../../../store/queries/book-list';
+import { isTabletSize } from '../../../ui/screen/screen-size';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { LibraryAction } from '../actions/library-action';
 import { BookCard, CARD_PADDING } from '../cards/book-card';
 
 const LIST_PADDING = SPACING.lg - CARD_PADDING;
 const MIN_COLUMN_WIDTHS: Record<LibraryLayout, number> = { grid: 114, list: 360 };
-const TABLET_MIN_SIZE = 600;
 const TABLET_COLUMN_SCALE = 1.3;
 /** A book that moves to the top must come into view. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -81,7 +81,7 @@ function useColumns(layout: LibraryLayout) {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const listWidth = width - insets.left - insets.right - 2 * LIST_PADDING;
-  const deviceScale = Math.min(width, height) >= TABLET_MIN_SIZE ? TABLET_COLUMN_SCALE : 1;
+  const deviceScale = isTabletSize({ width, height }) ? TABLET_COLUMN_SCALE : 1;
   const minColumnWidth = MIN_COLUMN_WIDTHS[layout] * Math.max(deviceScale, fontScale);
   const columnCount = Math.max(Math.floor(listWidth / minColumnWidth), layout === 'grid' ? 2 : 1);
   return { columnCount, cardWidth: Math.floor(listWidth / columnCount) - 2 * CARD_PADDING };

@@ -1,12 +1,14 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { Rectangle, Size } from '../../../core/ports/images';
+import { isTabletSize } from '../../../ui/screen/screen-size';
 import { TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
 
 export const FOOTER_HEIGHT = TOUCH_TARGET_SIZE;
-const MIN_TOP_MARGIN = 12;
+const PHONE_TOP_MARGIN = 12;
+const TABLET_TOP_MARGIN = 48;
 /** On a tablet, longer lines than this many em are hard to follow. */
-const MAX_COLUMN_WIDTH_EM = 42;
+const MAX_COLUMN_WIDTH_EM = 38;
 
 export interface PageGeometry {
   screenSize: Size;
@@ -24,7 +26,8 @@ export function computePageGeometry(
   const width = Math.floor(
     Math.max(Math.min(safeWidth, MAX_COLUMN_WIDTH_EM * fontSize) - 2 * margin, 2 * fontSize),
   );
-  const y = Math.round(insets.top + MIN_TOP_MARGIN + margin * 0.7);
+  const topMargin = isTabletSize(screenSize) ? TABLET_TOP_MARGIN : PHONE_TOP_MARGIN;
+  const y = Math.round(insets.top + topMargin + margin * 0.7);
   return {
     screenSize,
     textArea: {

@@ -18,20 +18,12 @@ import { useTextLayout } from './use-text-layout';
 interface ReaderContentProps {
   isSpeaking: boolean;
   isAutoScrolling: boolean;
-  /** Whether a sheet is open over the text. */
-  isCovered: boolean;
   onTurn: () => void;
   onToggleBars: () => void;
 }
 
 /** The text in the book's reading mode, and the taps and keys that move through it. */
-export function ReaderContent({
-  isSpeaking,
-  isAutoScrolling,
-  isCovered,
-  onTurn,
-  onToggleBars,
-}: ReaderContentProps) {
+export function ReaderContent({ isSpeaking, isAutoScrolling, onTurn, onToggleBars }: ReaderContentProps) {
   const { platform } = useServices();
   const prefs = useReaderPrefs(useSession().bookId);
   const layout = useTextLayout();
@@ -46,7 +38,7 @@ export function ReaderContent({
   useReaderDeviceControls(platform, {
     brightness: prefs.brightness,
     keepScreenOn: prefs.keepScreenOn || isAutoScrolling,
-    volumeKeys: prefs.volumeKeys && !isSpeaking && !isCovered,
+    volumeKeys: prefs.volumeKeys && !isSpeaking,
     onTurn: turnPage,
   });
 

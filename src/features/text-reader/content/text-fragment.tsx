@@ -3,13 +3,10 @@ import { StyleSheet, Text } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { LayoutMetrics } from '../../../core/layout/block-style';
+import { findHighlight, splitAtHighlights } from '../../../core/layout/highlights';
 import { getDisplayRange, type Fragment } from '../../../core/layout/page';
 import { createRuns } from '../../../core/layout/text-runs';
-import { clamp } from '../../../core/math';
 import { PARAGRAPH_TEXT_PROPS } from '../../../core/ports/line-measurer';
-import { getDisplayOffset } from '../../../core/text/paragraph';
-import type { OffsetRange } from '../../../core/text/positions';
-import type { TextSessionState } from '../../../library/reading/text-session';
 import { useServices } from '../../../library/services-context';
 import { useTheme } from '../../../ui/theme/theme-context';
 import { useSessionState } from '../session/session-context';
@@ -20,14 +17,13 @@ export function TextFragment({ fragment, metrics }: { fragment: Fragment; metric
   const { lineMeasurer } = useServices().platform;
   const theme = useTheme();
   const onLinkPress = use(LinkPressContext);
-  const highlight = useSessionState(useShallow((state: TextSessionState) => findHighlight(fragment, state)));
+  const searchHighlight = useHighlight(fragment, 'searchHighlight');
+  const speechHighlight = useHighlight(fragment, 'spokenRange');
+  const highlights = [searchHighlight, speechHighlight].filter((highlight) => highlight !== null);
   const { paragraph, style } = fragment.block;
 
-  const runs = splitAtHighlight(getDisplayRange(fragment.lines), highlight).flatMap((range) =>
-    createRuns(paragraph, range, style, metrics).map((run) => ({
-      ...run,
-      isHighlighted: range === highlight,
-    })),
+  const runs = splitAtHighlights(getDisplayRange(fragment.lines), highlights).flatMap((part) =>
+    createRuns(paragraph, part, style, metrics).map((run) => ({ ...run, isHighlighted: part.isHighlighted })),
   );
   const runTexts = lineMeasurer.prepareRunTexts(runs.map((run) => run.text));
 
@@ -60,29 +56,8 @@ export function TextFragment({ fragment, metrics }: { fragment: Fragment; metric
   );
 }
 
-/** Returns the display range of the fragment that is highlighted. A search match wins over speech. */
-function findHighlight({ block, lines }: Fragment, state: TextSessionState): OffsetRange | null {
-  const fragmentRange = getDisplayRange(lines);
-  for (const range of [state.searchHighlight, state.spokenRange]) {
-    if (!range) continue;
-    const start = clamp(
-      getDisplayOffset(block.paragraph, range.start),
-      fragmentRange.start,
-      fragmentRange.end,
-    );
-    const end = clamp(getDisplayOffset(block.paragraph, range.end), fragmentRange.start, fragmentRange.end);
-    if (end > start) return { start, end };
-  }
-  return null;
-}
-
-function splitAtHighlight(range: OffsetRange, highlight: OffsetRange | null): OffsetRange[] {
-  if (!highlight) return [range];
-  return [
-    { start: range.start, end: highlight.start },
-    highlight,
-    { start: highlight.end, end: range.end },
-  ].filter(({ start, end }) => end > start);
+function useHighlight(fragment: Fragment, rangeKey: 'searchHighlight' | 'spokenRange') {
+  return useSessionState(useShallow((state) => findHighlight(fragment, state[rangeKey])));
 }
 
 const styles = StyleSheet.create({

@@ -29,11 +29,11 @@ function DraftLoader({ onBack }: { onBack: () => void }) {
   const strings = useStrings(editingStrings);
   const { narration } = useServices();
   const session = useSession();
-  const { showError, hideToast } = useToast();
+  const { hideToast } = useToast();
   // Reading aloud would turn the page under the editor.
   useEffect(() => {
-    narration.pause().catch(showError);
-  }, [narration, showError]);
+    if (narration.store.getState().bookId === session.bookId) void narration.pause();
+  }, [narration, session]);
   // A toast's Undo would change the text under the editor.
   useEffect(() => hideToast(), [hideToast]);
   const { value: draft, error } = useAsyncValue(useCallback(() => loadPageDraft(session), [session]));

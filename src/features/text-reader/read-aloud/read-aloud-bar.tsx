@@ -11,7 +11,7 @@ import { formatPercent } from '../../../ui/strings/format';
 import { useStrings } from '../../../ui/strings/language-context';
 import { formatRate, mediaLabels, readAloudStrings } from '../../../ui/strings/read-aloud';
 import { useSession, useSessionState } from '../session/session-context';
-import { NowPlaying } from './now-playing';
+import { NowPlayingBar } from './now-playing-bar';
 import { PlayPauseButton, StopButton } from './playback-buttons';
 import { PlayerFrame } from './player-frame';
 import { SleepTimerButton } from './sleep-timer-button';
@@ -23,19 +23,7 @@ import { VALUE_BUTTON_MIN_WIDTH, ValueButton } from './value-button';
 export function ReadAloudBar() {
   const { bookId } = useSession();
   const isThisBookNarrated = useNarrationState((state) => state.bookId === bookId);
-  return (
-    <PlayerFrame>
-      {isThisBookNarrated ? (
-        <BookControls />
-      ) : (
-        <>
-          <NowPlaying />
-          <PlayPauseButton />
-          <StopButton />
-        </>
-      )}
-    </PlayerFrame>
-  );
+  return isThisBookNarrated ? <BookControls /> : <NowPlayingBar />;
 }
 
 function BookControls() {
@@ -46,7 +34,7 @@ function BookControls() {
   const percentText = useSessionState((state) => formatPercent(state.position.progress));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <>
+    <PlayerFrame>
       <View style={styles.sideGroup}>
         <ValueButton
           icon={AudioLines}
@@ -66,7 +54,7 @@ function BookControls() {
         <StopButton />
       </View>
       {isSheetOpen && <SpeechSettingsSheet onClose={() => setIsSheetOpen(false)} />}
-    </>
+    </PlayerFrame>
   );
 }
 

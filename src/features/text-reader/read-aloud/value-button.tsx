@@ -40,7 +40,7 @@ export function ValueButton({ icon, label, value, color, onPress }: ValueButtonP
 const styles = StyleSheet.create({
   button: {
     minWidth: VALUE_BUTTON_MIN_WIDTH,
-    height: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
     borderRadius: RADIUS.control,
     alignItems: 'center',
     justifyContent: 'center',

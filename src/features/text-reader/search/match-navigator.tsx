@@ -5,8 +5,8 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../../ui/controls/app-text';
 import { IconButton } from '../../../ui/controls/icon-button';
+import { LiveText } from '../../../ui/controls/live-text';
 import { useToast } from '../../../ui/overlays/toast-context';
 import { FloatingPill } from '../../../ui/reader/floating-pill';
 import { formatCount } from '../../../ui/strings/format';
@@ -39,9 +39,9 @@ function MatchPill({ matchIndex }: { matchIndex: number | null }) {
         isDisabled={matchCount === 0}
         onPress={() => search.showAdjacentMatch(-1).catch(showError)}
       />
-      <AppText variant="label" isBold aria-live="polite" style={styles.count}>
+      <LiveText variant="label" isBold isSilent={status === 'running'} style={styles.count}>
         {`${matchNumber}/${formatCount(matchCount)}${status === 'done' ? '' : '+'}`}
-      </AppText>
+      </LiveText>
       <IconButton
         icon={ChevronDown}
         label={strings.nextMatch}
@@ -59,5 +59,5 @@ function MatchPill({ matchIndex }: { matchIndex: number | null }) {
 }
 
 const styles = StyleSheet.create({
-  count: { flexShrink: 1, paddingHorizontal: SPACING.xs, fontVariant: ['tabular-nums'] },
+  count: { paddingHorizontal: SPACING.xs, fontVariant: ['tabular-nums'] },
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../../ui/controls/app-text';
 import { Button } from '../../../ui/controls/button';
+import { LiveText } from '../../../ui/controls/live-text';
 import { ProgressBar } from '../../../ui/controls/progress-bar';
 import { commonStrings } from '../../../ui/strings/common';
 import { formatPercent } from '../../../ui/strings/format';
@@ -59,15 +59,16 @@ function StatusRow({ text, hasEnded, children }: { text: string; hasEnded: boole
   const theme = useTheme();
   return (
     <View style={[styles.row, { borderColor: theme.border }]}>
-      <AppText
+      <LiveText
         testID={hasEnded ? 'search-done' : undefined}
-        aria-live={hasEnded ? 'polite' : 'off'}
+        isSilent={!hasEnded}
         variant="label"
         color="muted"
+        containerStyle={styles.status}
         style={styles.text}
       >
         {text}
-      </AppText>
+      </LiveText>
       {children}
     </View>
   );
@@ -81,6 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  text: { flex: 1, fontVariant: ['tabular-nums'] },
+  status: { flex: 1 },
+  text: { fontVariant: ['tabular-nums'] },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });
