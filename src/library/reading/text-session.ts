@@ -102,6 +102,7 @@ export class TextSession {
 
   /** Shows the text at `anchor`, and offers the way back. */
   jumpTo(anchor: TextPosition, searchHighlight: TextRange | null = null): Promise<void> {
+    this.context.events.foregroundTaskRunning.emit();
     return this.enqueue(async () => {
       const state = this.store.getState();
       const position = await toStoredPosition(state, anchor);
@@ -109,6 +110,11 @@ export class TextSession {
       const returnTarget = state.hasMovedSinceJump ? departure : (state.returnTarget ?? departure);
       this.commitJump({ anchor, position, pageNumber: null, searchHighlight, returnTarget });
     });
+  }
+
+  async jumpToProgress(progress: number): Promise<void> {
+    this.context.events.foregroundTaskRunning.emit();
+    await this.jumpTo(await this.store.getState().document.resolveProgress(progress));
   }
 
   returnFromJump(): Promise<void> {
@@ -137,6 +143,7 @@ export class TextSession {
     writeChange: (current: BookDocument) => Promise<Result>,
     isAnchorExact = false,
   ): Promise<Result> {
+    this.context.events.foregroundTaskRunning.emit();
     return this.enqueue(async () => {
       const previous = this.store.getState();
       const result = await writeChange(previous);

@@ -21,10 +21,6 @@ async function openNovel(options = { chapterCount: 40 }) {
   return { services, session, pageNavigator };
 }
 
-async function jumpToProgress(session, progress) {
-  await session.jumpTo(await session.store.getState().document.resolveProgress(progress));
-}
-
 test('turns that come faster than pages are measured all count', async () => {
   const { session, pageNavigator } = await openNovel();
   await Promise.all([1, 1, 1, -1, 1].map((direction) => pageNavigator.turnPage(direction)));
@@ -62,8 +58,8 @@ test('the way back after several jumps leads to where reading stopped', async ()
   const { session, pageNavigator } = await openNovel();
   await pageNavigator.turnPage(1);
   const { anchor } = session.store.getState();
-  await jumpToProgress(session, 0.5);
-  await jumpToProgress(session, 0.9);
+  await session.jumpToProgress(0.5);
+  await session.jumpToProgress(0.9);
   await session.returnFromJump();
   expect(session.store.getState()).toMatchObject({ anchor, pageNumber: 2, returnTarget: null });
 });
@@ -97,7 +93,7 @@ test('the library is notified of a move only if it changes the whole percent', a
   const notifiedProgresses = [];
   for (const progress of [0.505, 0.508, 0.515]) {
     const unsubscribe = services.events.booksChanged.subscribe(() => notifiedProgresses.push(progress));
-    await jumpToProgress(session, progress);
+    await session.jumpToProgress(progress);
     await session.flushPosition();
     unsubscribe();
   }

@@ -16,11 +16,7 @@ export function BottomBar() {
   const chapterTitle = useChapterTitle(previewProgress);
 
   async function jumpToProgress(targetProgress: number) {
-    try {
-      await session.jumpTo(await session.store.getState().document.resolveProgress(targetProgress));
-    } catch (error) {
-      showError(error);
-    }
+    await session.jumpToProgress(targetProgress).catch(showError);
     setPreviewProgress(null);
   }
 
