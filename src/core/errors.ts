@@ -8,6 +8,7 @@ export type AppErrorKind =
   | 'seven-zip-archive'
   | 'unsupported-compression'
   | 'drm-protected'
+  | 'epub-not-utf8'
   | 'file-too-large'
   | 'too-many-entries'
   | 'unpacked-too-large'

@@ -8,7 +8,7 @@ import { buildEpubIndex, loadEpubIndex, saveEpubIndex } from '../../core/formats
 import { EpubPublication } from '../../core/formats/epub/epub-publication';
 import { createEpubSource } from '../../core/formats/epub/epub-source';
 import { readImageSequence } from '../../core/formats/epub/image-sequence';
-import { readTextSample } from '../../core/formats/epub/text-sample';
+import { assertNotLegacyEncoding, assertNotUtf16, readTextSample } from '../../core/formats/epub/text-sample';
 import type { ZipEntry } from '../../core/formats/zip/zip-directory';
 import { formatTextLocator } from '../../core/locator';
 import type { ByteSource } from '../../core/ports/files';
@@ -44,7 +44,10 @@ export async function analyzeEpubBook(
     return analyzeComicPages(context, file, { ...imageSequence, title, isRightToLeft }, options);
 
   const textSample = await readTextSample(publication);
+  // The order matters: UTF-16 would pass for ciphertext, and ciphertext for a legacy encoding.
+  assertNotUtf16(textSample);
   assertNotCiphertext(textSample);
+  assertNotLegacyEncoding(textSample);
   await saveEpubIndex(cache, index);
   const cover = await new EpubImages(archive, checkpoint).findCover(coverCandidates);
   return {
