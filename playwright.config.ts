@@ -17,6 +17,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     viewport: { width: 390, height: 844 },
+    // A new browser context compiles the app again, which takes longer than most tests. The fixture resets the data.
+    reuseContext: true,
     hasTouch: true,
     locale: 'en-US',
     actionTimeout: 30_000,

@@ -18,6 +18,7 @@ import {
   pressBarButton,
   showBars,
   turnPage,
+  uninstallApp,
 } from './support/app';
 import { getComicPage, getPageLabel } from './support/comics';
 import { changeDisplaySettings } from './support/reader';
@@ -50,10 +51,7 @@ function restoreBackup(page: Page, backup: Uint8Array): Promise<void> {
 
 /** Deletes the app's files and database, and launches it again. */
 async function reinstallApp(page: Page): Promise<void> {
-  const { origin } = new URL(page.url());
-  await page.goto('about:blank');
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await uninstallApp(page, page.url());
   await launchApp(page);
   await expect(page.getByText('No books yet')).toBeVisible();
 }

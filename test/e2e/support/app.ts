@@ -9,6 +9,14 @@ export async function launchApp(page, query = '') {
   await page.goto(`/${query}`);
 }
 
+/** Closes the app at `url`, and deletes its files and database. */
+export async function uninstallApp(page, url) {
+  await page.goto('about:blank');
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', { origin: new URL(url).origin, storageTypes: 'all' });
+  await devTools.detach();
+}
+
 /** Answers the file dialog that `trigger` opens. `files` maps each file name to a string or bytes. */
 export async function chooseFiles(page, trigger, files) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), trigger.click()]);

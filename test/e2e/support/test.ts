@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { startStaticServer } from '../../../tools/static-server';
+import { uninstallApp } from './app';
 
 const BUILD_DIRECTORY = join(__dirname, '../../../dev/dist');
 
@@ -30,8 +31,14 @@ export const test = baseTest.extend({
     });
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
     await provide(context);
+    context.removeAllListeners('request').removeAllListeners('weberror');
     expect(foreignUrls, 'requests that left the origin').toEqual([]);
     expect(uncaughtErrors, 'uncaught errors').toEqual([]);
+  },
+
+  page: async ({ page, baseURL }, provide) => {
+    await uninstallApp(page, baseURL);
+    await provide(page);
   },
 });
 
