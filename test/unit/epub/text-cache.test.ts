@@ -37,7 +37,7 @@ test('a search finds every match after the system has cleared the cache', async 
 test('a search finds every match when a cache file is truncated', async () => {
   const book = await openScannedBook();
   const { files } = book.services.platform.cache;
-  const path = [...files.keys()].find((key) => key.endsWith('/text-64'));
+  const path = [...files.keys()].find((key) => key.endsWith('/text-128'));
   files.set(path, files.get(path).subarray(0, 100));
   expect((await book.findAll('등대지기')).matchCount).toBe(CHAPTER_COUNT);
 });

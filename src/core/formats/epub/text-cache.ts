@@ -7,8 +7,10 @@ import { concatBytes } from '../zip/concat-bytes';
 import { tolerateDamagedEntry } from './container/damaged-entries';
 import type { EpubPublication } from './epub-publication';
 
-/** A book of at most one batch is parsed quickly enough without a cache. */
-const SECTIONS_PER_BATCH = 64;
+/** At most 4 MB of text. */
+const SECTIONS_PER_BATCH = 128;
+/** A smaller book is parsed quickly enough without a cache. */
+const MIN_CACHED_SECTION_COUNT = 64;
 
 /** Locates each section of a batch in the batch's bytes. */
 type BatchIndex = { boundary: SourceSection['boundary']; start: number; end: number }[];
@@ -27,8 +29,9 @@ export async function* readTextCache(
 ): AsyncGenerator<CachedSectionText | null, void> {
   const { cache } = publication;
   for (const { key, isCacheable, sectionIndexes } of listBatches(publication)) {
-    const index = isCacheable ? await cache.readValue<BatchIndex>(key) : null;
-    const bytes = index && (await cache.readBytes(key));
+    const [index, bytes] = isCacheable
+      ? await Promise.all([cache.readValue<BatchIndex>(key), cache.readBytes(key)])
+      : [];
     if (index && bytes && bytes.length === index.at(-1)?.end) {
       yield* index.map(({ boundary, start, end }) => ({ boundary, bytes: bytes.subarray(start, end) }));
     } else {
@@ -50,7 +53,7 @@ function listBatches({ spine: { sectionCount } }: EpubPublication): Batch[] {
     batches.push({
       key: `text-${firstIndex}`,
       sectionIndexes: Array.from({ length }, (_, offset) => firstIndex + offset),
-      isCacheable: sectionCount > SECTIONS_PER_BATCH,
+      isCacheable: sectionCount >= MIN_CACHED_SECTION_COUNT,
     });
   }
   return batches;
