@@ -51,6 +51,7 @@ export function ReaderBar({ edge, isVisible, children }: ReaderBarProps) {
           backgroundColor: theme.surface,
           borderColor: theme.border,
         },
+        !isVisible && [styles.exiting, { [edge]: 0 }],
         animatedStyle,
       ]}
     >
@@ -60,6 +61,8 @@ export function ReaderBar({ edge, isVisible, children }: ReaderBarProps) {
 }
 
 const styles = StyleSheet.create({
+  // A fading bar leaves the layout at once. Otherwise the controls above it would move later, under a finger.
+  exiting: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   top: { borderBottomWidth: StyleSheet.hairlineWidth },
   bottom: { borderTopWidth: StyleSheet.hairlineWidth },
 });
