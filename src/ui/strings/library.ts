@@ -10,7 +10,7 @@ export const libraryStrings = defineStrings({
     library: 'Library',
     settings: 'Settings',
     import: 'Import',
-    importFolder: 'Add a folder',
+    importDirectory: 'Add a folder',
     emptyTitle: 'No books yet',
     emptyMessage:
       'Bring your own TXT and EPUB novels, and ZIP, CBZ or image comics. They stay on this device.',
@@ -57,7 +57,7 @@ export const libraryStrings = defineStrings({
     library: '서재',
     settings: '설정',
     import: '가져오기',
-    importFolder: '폴더 추가',
+    importDirectory: '폴더 추가',
     emptyTitle: '아직 책이 없어요',
     emptyMessage: 'TXT·EPUB 소설과 ZIP·CBZ·이미지 만화를 가져와 보세요. 파일은 이 기기에만 저장돼요.',
     search: '검색',

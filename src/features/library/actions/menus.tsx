@@ -55,7 +55,7 @@ export function LibraryMenu({
   const { showError } = useToast();
   const { pickDirectory } = useFilePicking();
   const items: MenuItem[] = [
-    { label: strings.importFolder, icon: FolderPlus, onPress: pickDirectory },
+    { label: strings.importDirectory, icon: FolderPlus, onPress: pickDirectory },
     { label: strings.selectBooks, icon: CircleCheck, onPress: () => onSelectBooks([]) },
   ];
   if (shelf) {

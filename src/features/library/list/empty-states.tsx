@@ -27,7 +27,7 @@ export function EmptyLibrary() {
       </AppText>
       <View style={styles.actions}>
         <Button icon={Plus} label={strings.import} onPress={pickFiles} />
-        <Button variant="plain" label={strings.importFolder} onPress={pickDirectory} />
+        <Button variant="plain" label={strings.importDirectory} onPress={pickDirectory} />
       </View>
     </ScrollView>
   );
